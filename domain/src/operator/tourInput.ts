@@ -1,0 +1,72 @@
+import {z} from 'zod';
+import {isKnownTimezone, MINUTES_PER_DAY} from '../rules/time';
+import {allergenDeclarationSchema} from '../schemas/allergen';
+import {createTextSchema, idSchema, latitudeSchema, longitudeSchema, timeSchema} from '../schemas/common';
+import {polylineSchema} from '../schemas/content';
+import {MAX_QUIZ_QUESTION_COUNT, openingRangeSchema, stopTypeSchema} from '../schemas/stop';
+import {MAX_PARTY_SIZE, priceTierSchema, tourStatusSchema} from '../schemas/tour';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_SHORT_TEXT_LENGTH = 500;
+export const MAX_LONG_TEXT_LENGTH = 5000;
+export const MAX_STOP_COUNT = 30;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_ROUTE_POINT_COUNT = 5000;
+
+/** A draft may leave either language empty; publication requires both. */
+function createTranslationSchema(maxLength: number): z.ZodObject<{en: z.ZodString; fr: z.ZodString}> {
+    return z.object({en: createTextSchema(maxLength), fr: createTextSchema(maxLength)});
+}
+
+const nameSchema = createTranslationSchema(MAX_NAME_LENGTH);
+const shortTextSchema = createTranslationSchema(MAX_SHORT_TEXT_LENGTH);
+const longTextSchema = createTranslationSchema(MAX_LONG_TEXT_LENGTH);
+
+export const quizQuestionInputSchema = z.object({
+    prompt: shortTextSchema,
+    choices: z.array(nameSchema).max(6),
+    correctIndex: z.int().min(0).max(5),
+});
+export type QuizQuestionInput = z.infer<typeof quizQuestionInputSchema>;
+
+export const stopInputSchema = z.object({
+    /** Null for a new stop. The server generates its id and, for a food stop, its `stickerId`. */
+    id: idSchema.nullable(),
+    type: stopTypeSchema,
+    teaserLabel: nameSchema,
+    name: nameSchema,
+    lat: latitudeSchema.nullable(),
+    lng: longitudeSchema.nullable(),
+    address: createTextSchema(MAX_SHORT_TEXT_LENGTH),
+    description: longTextSchema,
+    walkingDirections: shortTextSchema,
+    photoIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
+    audioIds: z.object({en: idSchema.nullable(), fr: idSchema.nullable()}),
+    transcript: longTextSchema.nullable(),
+    weeklyHours: z.array(openingRangeSchema).max(28),
+    shopId: idSchema.nullable(),
+    tastingText: shortTextSchema.nullable(),
+    allergens: allergenDeclarationSchema.nullable(),
+    heritage: z.object({story: longTextSchema, knowMore: longTextSchema, visitInfo: longTextSchema}).nullable(),
+    quizQuestions: z.array(quizQuestionInputSchema).max(MAX_QUIZ_QUESTION_COUNT),
+});
+export type StopInput = z.infer<typeof stopInputSchema>;
+
+/** A whole tour as the operator saves it. `stops` is in tour order. */
+export const tourInputSchema = z.object({
+    status: tourStatusSchema,
+    city: createTextSchema(MAX_NAME_LENGTH).min(1),
+    neighbourhood: createTextSchema(MAX_NAME_LENGTH).min(1),
+    title: nameSchema,
+    description: longTextSchema,
+    durationMin: z.int().min(1).max(MINUTES_PER_DAY),
+    openTime: timeSchema,
+    closeTime: timeSchema,
+    timezone: z.string().max(64).refine(isKnownTimezone, 'must be an IANA time zone such as Europe/Paris'),
+    priceTiers: z.array(priceTierSchema).max(MAX_PARTY_SIZE),
+    /** The tour's public photos. The first is the cover. */
+    galleryIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
+    polyline: polylineSchema.max(MAX_ROUTE_POINT_COUNT),
+    stops: z.array(stopInputSchema).max(MAX_STOP_COUNT),
+});
+export type TourInput = z.infer<typeof tourInputSchema>;

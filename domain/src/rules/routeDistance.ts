@@ -1,0 +1,156 @@
+import CheapRuler from 'cheap-ruler';
+import type {Coordinates} from '../schemas/common';
+import type {Polyline} from '../schemas/content';
+
+/** Beyond this distance from the route, the distance to the next stop is a straight line. */
+export const OFF_ROUTE_THRESHOLD_M = 200;
+
+/** Two parts of the route whose distances from a position differ by less than this are the same street. */
+const SAME_STREET_TOLERANCE_M = 25;
+
+/** `[lng, lat]`, the order that cheap-ruler uses. */
+type Point = [number, number];
+
+/** What `measureDistanceToStop` needs, calculated once for a tour. */
+export interface RouteIndex {
+    ruler: CheapRuler;
+    points: Point[];
+    /** Distance along the route from its start to each of `points`. */
+    pointOffsetsM: number[];
+    stopPoints: Point[];
+    /** Distance along the route from its start to each stop; never decreases. */
+    stopOffsetsM: number[];
+}
+
+export interface StopDistance {
+    distanceM: number;
+    isOffRoute: boolean;
+}
+
+interface Projection {
+    /** Distance along the route from its start to the projected point. */
+    offsetM: number;
+    /** Distance from the position to the projected point. */
+    deviationM: number;
+}
+
+type RouteLine = Pick<RouteIndex, 'ruler' | 'points' | 'pointOffsetsM'>;
+
+const convertToPoint = ({lat, lng}: Coordinates): Point => [lng, lat];
+
+function createRouteLine(polyline: Polyline): RouteLine {
+    const ruler = new CheapRuler(polyline[0][0], 'meters');
+    const points = polyline.map(([lat, lng]): Point => [lng, lat]);
+    const pointOffsetsM = [0];
+    for (let index = 1; index < points.length; index++) {
+        pointOffsetsM.push(pointOffsetsM[index - 1] + ruler.distance(points[index - 1], points[index]));
+    }
+    return {ruler, points, pointOffsetsM};
+}
+
+function projectOntoSegment({ruler, points, pointOffsetsM}: RouteLine, segmentIndex: number, point: Point): Projection {
+    const nearestPoint = ruler.pointOnLine([points[segmentIndex], points[segmentIndex + 1]], point).point;
+    return {
+        offsetM: pointOffsetsM[segmentIndex] + ruler.distance(points[segmentIndex], nearestPoint),
+        deviationM: ruler.distance(point, nearestPoint),
+    };
+}
+
+/** Returns the distance from `point` to each segment. */
+function listDeviationsM({ruler, points}: RouteLine, point: Point): number[] {
+    const deviationsM: number[] = [];
+    for (let index = 0; index < points.length - 1; index++) {
+        deviationsM.push(ruler.pointToSegmentDistance(point, points[index], points[index + 1]));
+    }
+    return deviationsM;
+}
+
+const findMinimum = (values: number[]): number => values.reduce((minimum, value) => Math.min(minimum, value), Infinity);
+
+/**
+ * Assigns each stop to a segment such that the stops stay in tour order and their total distance from the route is
+ * least. The nearest segment alone is wrong where the route passes a stop twice, as at both ends of a loop.
+ */
+function assignStopsToSegments(line: RouteLine, stopPoints: Point[]): number[] {
+    // costsM[stop][segment] is the least total deviation of the stops up to `stop` when `stop` is on `segment`.
+    const costsM: number[][] = [];
+    for (const stopPoint of stopPoints) {
+        const previousCostsM = costsM.at(-1);
+        let bestPreviousCostM = Infinity;
+        costsM.push(
+            listDeviationsM(line, stopPoint).map((deviationM, segmentIndex) => {
+                bestPreviousCostM = Math.min(bestPreviousCostM, previousCostsM?.[segmentIndex] ?? 0);
+                // Whole metres make two passes along one street tie, and a tie selects the earlier pass.
+                return bestPreviousCostM + Math.round(deviationM);
+            }),
+        );
+    }
+    const segmentIndexes: number[] = [];
+    for (const stopCostsM of costsM.reverse()) {
+        const candidateCostsM = stopCostsM.slice(0, (segmentIndexes[0] ?? Infinity) + 1);
+        segmentIndexes.unshift(candidateCostsM.indexOf(findMinimum(candidateCostsM)));
+    }
+    return segmentIndexes;
+}
+
+/** `polyline` has at least two points and `stops` is in tour order. */
+export function createRouteIndex(polyline: Polyline, stops: Coordinates[]): RouteIndex {
+    const line = createRouteLine(polyline);
+    const stopPoints = stops.map(convertToPoint);
+    const stopOffsetsM: number[] = [];
+    assignStopsToSegments(line, stopPoints).forEach((segmentIndex, stopIndex) => {
+        const {offsetM} = projectOntoSegment(line, segmentIndex, stopPoints[stopIndex]);
+        stopOffsetsM.push(Math.max(offsetM, stopOffsetsM.at(-1) ?? 0));
+    });
+    return {...line, stopPoints, stopOffsetsM};
+}
+
+/**
+ * Returns the walking distance along the route, forwards or back. Where several parts of the route are about equally
+ * near `position`, the nearest one on the leg that leads to the stop is used.
+ */
+export function measureDistanceToStop(route: RouteIndex, position: Coordinates, stopIndex: number): StopDistance {
+    const point = convertToPoint(position);
+    const deviationsM = listDeviationsM(route, point);
+    const minDeviationM = findMinimum(deviationsM);
+    if (minDeviationM > OFF_ROUTE_THRESHOLD_M) {
+        return {distanceM: route.ruler.distance(point, route.stopPoints[stopIndex]), isOffRoute: true};
+    }
+
+    const projections: Projection[] = [];
+    deviationsM.forEach((deviationM, segmentIndex) => {
+        if (deviationM <= minDeviationM + SAME_STREET_TOLERANCE_M) {
+            projections.push(projectOntoSegment(route, segmentIndex, point));
+        }
+    });
+    const legStartM = route.stopOffsetsM[stopIndex - 1] ?? 0;
+    const legEndM = route.stopOffsetsM[stopIndex];
+    const getWalkingDistanceM = ({offsetM}: Projection): number => Math.abs(legEndM - offsetM);
+    projections.sort(
+        (first, second) =>
+            Math.round(first.deviationM) - Math.round(second.deviationM) ||
+            getWalkingDistanceM(first) - getWalkingDistanceM(second),
+    );
+    const projection = projections.find(({offsetM}) => offsetM >= legStartM && offsetM <= legEndM) ?? projections[0];
+    return {distanceM: getWalkingDistanceM(projection), isOffRoute: false};
+}
+
+/** Returns the part of the route from the previous stop, or from the start, to the stop at `stopIndex`. */
+export function getLegPolyline(route: RouteIndex, stopIndex: number): Polyline {
+    return route.ruler
+        .lineSliceAlong(route.stopOffsetsM[stopIndex - 1] ?? 0, route.stopOffsetsM[stopIndex], route.points)
+        .map(([lng, lat]) => [lat, lng]);
+}
+
+export function measureRouteLengthM(polyline: Polyline): number {
+    return polyline.length < 2 ? 0 : Math.round(createRouteLine(polyline).pointOffsetsM[polyline.length - 1]);
+}
+
+/** `polyline` has at least two points. */
+export function measureDistanceFromRouteM(polyline: Polyline, position: Coordinates): number {
+    return findMinimum(listDeviationsM(createRouteLine(polyline), convertToPoint(position)));
+}
+
+export function measureStraightLineM(from: Coordinates, to: Coordinates): number {
+    return new CheapRuler(from.lat, 'meters').distance(convertToPoint(from), convertToPoint(to));
+}
