@@ -1,0 +1,51 @@
+import type {BookingRequest} from '@miette/domain';
+
+type NoParams = Record<never, never>;
+
+interface BookingParams {
+    bookingId: string;
+}
+
+interface StopParams extends BookingParams {
+    stopId: string;
+}
+
+/** The props that each screen is opened with, by screen id. */
+export interface ScreenParams {
+    'Explore/Tours': NoParams;
+    'Explore/TourDetail': {tourId: string};
+    'Explore/Reviews': {tourId: string};
+    'Booking/Form': {tourId: string};
+    /** Pays for a new booking, or resumes a pending one. */
+    'Booking/Payment': {request: BookingRequest; idempotencyKey: string} | BookingParams;
+    'Booking/Confirmation': BookingParams;
+    'SignIn/Form': NoParams;
+    'MyTours/Bookings': NoParams;
+    'MyTours/BookingDetail': BookingParams;
+    'Tour/Map': BookingParams;
+    'Tour/StopDetail': StopParams;
+    'Tour/Voucher': StopParams;
+    'Tour/AllergyCard': NoParams;
+    'Tour/Complete': BookingParams;
+    'Blog/Posts': NoParams;
+    'Blog/Post': {postId: string};
+    'Profile/Settings': NoParams;
+    'Profile/Language': NoParams;
+    'Profile/Allergies': NoParams;
+    'Profile/Passkeys': NoParams;
+    'Profile/Downloads': NoParams;
+    'Profile/Contact': Partial<BookingParams>;
+    'Profile/About': NoParams;
+}
+
+export type ScreenId = keyof ScreenParams;
+
+export const TAB_IDS = ['explore', 'myTours', 'blog', 'profile'] as const;
+export type TabId = (typeof TAB_IDS)[number];
+
+export const TAB_ROOT_SCREENS = {
+    explore: 'Explore/Tours',
+    myTours: 'MyTours/Bookings',
+    blog: 'Blog/Posts',
+    profile: 'Profile/Settings',
+} as const satisfies Record<TabId, ScreenId>;

@@ -1,0 +1,37 @@
+import {Platform, type TextStyle} from 'react-native';
+
+export const colors = {
+    background: '#FBF6EE',
+    card: '#FFFFFF',
+    border: '#E7DECF',
+    text: '#22201C',
+    secondaryText: '#6B6257',
+    primary: '#8C2331',
+    primaryTint: '#F7E7E6',
+    onPrimary: '#FFFFFF',
+    /** Too light for text. */
+    accent: '#E8B04B',
+    accentTint: '#FBEDCF',
+    valid: '#1F6B4A',
+    validTint: '#E2F0E8',
+    disabled: '#E9E2D6',
+} as const;
+
+export const spacing = {xs: 4, sm: 8, md: 16, lg: 24, xl: 32} as const;
+
+export const radii = {control: 12, card: 16, pill: 999} as const;
+
+export const MIN_TARGET_SIZE = 48;
+export const MAX_FONT_SCALE = 2;
+export const PRESSED_OPACITY = 0.7;
+
+export const serifFontFamily = Platform.select({android: 'serif', default: 'Georgia'});
+
+export const textStyles = {
+    display: {fontFamily: serifFontFamily, fontSize: 28, lineHeight: 34, fontWeight: '700'},
+    title: {fontFamily: serifFontFamily, fontSize: 21, lineHeight: 27, fontWeight: '700'},
+    body: {fontSize: 16, lineHeight: 24},
+    strong: {fontSize: 16, lineHeight: 24, fontWeight: '600'},
+    caption: {fontSize: 14, lineHeight: 20},
+    overline: {fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase'},
+} as const satisfies Record<string, TextStyle>;
