@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {dateSchema, idSchema} from '../schemas/common';
+import {polylineSchema} from '../schemas/content';
+import {tourSchema} from '../schemas/tour';
+import {attendanceSchema, dateRangeSchema} from './common';
+import {stopInputSchema, tourInputSchema} from './tourInput';
+
+export const MAX_ROUTE_FILE_BYTES = 10_000_000;
+export const MAX_ROUTE_LENGTH_M = 50_000;
+export const MAX_ROUTE_GAP_M = 200;
+
+/** Item of `GET /operator/tours`. */
+export const tourSummarySchema = tourSchema.pick({
+    id: true,
+    status: true,
+    city: true,
+    neighbourhood: true,
+    title: true,
+    durationMin: true,
+    distanceM: true,
+    coverUrl: true,
+    priceTiers: true,
+    ratingAvg: true,
+    ratingCount: true,
+});
+export type TourSummary = z.infer<typeof tourSummarySchema>;
+
+/** Body of `PUT /operator/tours/:id`. A stale `editVersion` gets `edit_conflict`. */
+export const tourUpdateSchema = tourInputSchema.extend({editVersion: z.int32()});
+export type TourUpdate = z.infer<typeof tourUpdateSchema>;
+
+const editableStopSchema = stopInputSchema.extend({stickerId: z.string().nullable()});
+export type EditableStop = z.infer<typeof editableStopSchema>;
+
+/** Response of `GET /operator/tours/:id` and of a save. */
+export const editableTourSchema = tourUpdateSchema.extend({id: idSchema, stops: z.array(editableStopSchema)});
+export type EditableTour = z.infer<typeof editableTourSchema>;
+
+/** Response of `POST /operator/route-imports`, which stores nothing. */
+export const importedRouteSchema = z.object({polyline: polylineSchema, distanceM: z.int()});
+export type ImportedRoute = z.infer<typeof importedRouteSchema>;
+
+/** Item of `GET /operator/tours/:id/calendar/:month`. */
+export const calendarDaySchema = attendanceSchema.extend({
+    date: dateSchema,
+    /** The operator's choice. A day that is open is not bookable when it is past, too far ahead or has a closed shop. */
+    isOpen: z.boolean(),
+    isBookable: z.boolean(),
+    closedShopNames: z.array(z.string()),
+});
+export type CalendarDay = z.infer<typeof calendarDaySchema>;
+
+/** Body of `PUT /operator/tours/:id/calendar` and `PUT /operator/shops/:id/closures`. */
+export const openingChangeSchema = dateRangeSchema.safeExtend({isOpen: z.boolean()});
+export type OpeningChange = z.infer<typeof openingChangeSchema>;
