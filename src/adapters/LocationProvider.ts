@@ -9,8 +9,12 @@ export type LocationUpdate =
     | {status: 'unavailable'};
 
 export interface LocationProvider {
-    /** Shows the when-in-use prompt if the system still allows it. `watchPosition` reports the outcome. */
+    /**
+     * Shows the when-in-use prompt if the system still allows it, and may resolve before the user answers.
+     * `watchPosition` reports the outcome.
+     */
     requestPermission(): Promise<void>;
+    /** Pauses while the app is in the background. */
     watchPosition(listener: (update: LocationUpdate) => void): Unsubscribe;
     /** Opens the system screen where the cause of `denied` can be changed. */
     openSettings(): Promise<void>;

@@ -11,8 +11,8 @@ export interface MapMarker {
 
 /** A position that changes without rendering the map's parent again; read it with `useSyncExternalStore`. */
 export interface PositionSource {
-    subscribe(listener: () => void): () => void;
-    getPosition(): Coordinates | null;
+    subscribe: (listener: () => void) => () => void;
+    getPosition: () => Coordinates | null;
 }
 
 export interface MapViewProps {
