@@ -1,0 +1,48 @@
+import {areAllStopsDone, isWithinTourWindow, type Booking, type BookingStatus} from '@miette/domain';
+import type {BookingProgress} from '../entities/BookingProgress';
+import type {LocalBooking} from '../entities/LocalBooking';
+import type {StoredContent} from '../entities/StoredContent';
+import type {StoredStopProgress} from '../entities/StoredStopProgress';
+import type {Submission} from '../entities/Submission';
+
+export interface BookingRows {
+    storedContent: StoredContent | undefined;
+    bookingProgress: BookingProgress | undefined;
+    stopProgress: StoredStopProgress[];
+    submissions: Submission[];
+}
+
+function deriveStatus(serverStatus: BookingStatus, isStarted: boolean, isFinished: boolean): BookingStatus {
+    if (!isStarted || serverStatus === 'cancelled') {
+        return serverStatus;
+    }
+    if (isFinished) {
+        return 'completed';
+    }
+    return serverStatus === 'confirmed' ? 'started' : serverStatus;
+}
+
+export function createLocalBooking(booking: Booking, rows: BookingRows): LocalBooking {
+    const {storedContent, bookingProgress, stopProgress, submissions} = rows;
+    // An event outside the window belongs to a date from which the operator has since moved the booking.
+    const keepIfInWindow = (timestamp: string | null = null): string | null =>
+        timestamp !== null && isWithinTourWindow(booking, booking.tour, timestamp) ? timestamp : null;
+
+    const startedAt = booking.startedAt ?? keepIfInWindow(bookingProgress?.startedAt);
+    const isFinished = areAllStopsDone(
+        storedContent?.content.stops ?? [],
+        new Set(stopProgress.map(row => row.stopId)),
+    );
+    const unsentReviews = submissions.flatMap(({payload}) => (payload.type === 'review' ? [payload.request] : []));
+    return {
+        ...booking,
+        status: deriveStatus(booking.status, startedAt !== null, isFinished),
+        startedAt,
+        lastStopOpenedAt: booking.lastStopOpenedAt ?? keepIfInWindow(bookingProgress?.lastStopOpenedAt),
+        content: storedContent?.content ?? null,
+        fileState: storedContent?.fileState ?? 'missing',
+        progress: stopProgress,
+        syncState: [bookingProgress, ...stopProgress].some(row => row?.syncState === 'local') ? 'local' : 'synced',
+        unsentReview: unsentReviews[0] ?? null,
+    };
+}
