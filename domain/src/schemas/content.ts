@@ -35,3 +35,9 @@ export const tourContentSchema = z.object({
     map: mapManifestSchema.nullable(),
 });
 export type TourContent = z.infer<typeof tourContentSchema>;
+
+/** The part of a city's `style.json` that the app reads; MapLibre reads the rest. */
+export const mapStyleSchema = z.looseObject({
+    sources: z.record(z.string(), z.looseObject({attribution: z.string().optional()})),
+});
+export type MapStyle = z.infer<typeof mapStyleSchema>;
