@@ -1,4 +1,4 @@
-import {Platform, type TextStyle} from 'react-native';
+import {Platform, type TextStyle, type ViewStyle} from 'react-native';
 
 export const colors = {
     background: '#FBF6EE',
@@ -15,6 +15,7 @@ export const colors = {
     valid: '#1F6B4A',
     validTint: '#E2F0E8',
     disabled: '#E9E2D6',
+    scrim: 'rgba(34, 32, 28, 0.72)',
 } as const;
 
 export const spacing = {xs: 4, sm: 8, md: 16, lg: 24, xl: 32} as const;
@@ -35,3 +36,20 @@ export const textStyles = {
     caption: {fontSize: 14, lineHeight: 20},
     overline: {fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase'},
 } as const satisfies Record<string, TextStyle>;
+
+export const cardStyle = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+} as const satisfies ViewStyle;
+
+/** Background and text colours of notices and badges. */
+export const tones = {
+    neutral: {backgroundColor: colors.disabled, color: colors.text},
+    warning: {backgroundColor: colors.accentTint, color: colors.text},
+    error: {backgroundColor: colors.primaryTint, color: colors.primary},
+    success: {backgroundColor: colors.validTint, color: colors.valid},
+} as const;
+export type Tone = keyof typeof tones;

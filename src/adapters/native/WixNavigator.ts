@@ -1,0 +1,116 @@
+import type {ComponentType} from 'react';
+import {Navigation} from 'react-native-navigation';
+import {TAB_IDS, type ScreenId, type ScreenParams, type TabId} from '../../definitions/screens';
+import type {ModalOptions, NavigationLabels, Navigator, ScreenInstanceProps} from '../Navigator';
+import type {Unsubscribe} from '../Unsubscribe';
+import {
+    BOTTOM_TABS_ID,
+    CLOSE_BUTTON_ID,
+    createDefaultOptions,
+    createModalOptions,
+    createScreenLayout,
+    createTabsLayout,
+    getStackId,
+} from './navigationLayouts';
+
+export class WixNavigator implements Navigator {
+    private closeLabel = '';
+    private readonly openingScreenIds = new Set<ScreenId>();
+
+    registerScreen<Id extends ScreenId>(
+        screenId: Id,
+        loadComponent: () => ComponentType<ScreenInstanceProps<Id>>,
+    ): void {
+        Navigation.registerComponent(screenId, loadComponent);
+    }
+
+    subscribeToLaunch(listener: () => void): Unsubscribe {
+        const subscriptions = [
+            Navigation.events().registerAppLaunchedListener(listener),
+            Navigation.events().registerNavigationButtonPressedListener(({buttonId, componentId}) => {
+                if (buttonId === CLOSE_BUTTON_ID) {
+                    void this.dismissModal(componentId);
+                }
+            }),
+        ];
+        return () => subscriptions.forEach(subscription => subscription.remove());
+    }
+
+    subscribeToVisibility(componentId: string, listener: (isVisible: boolean) => void): Unsubscribe {
+        const subscription = Navigation.events().registerComponentListener(
+            {componentDidAppear: () => listener(true), componentDidDisappear: () => listener(false)},
+            componentId,
+        );
+        return () => subscription.remove();
+    }
+
+    async showTabs(labels: NavigationLabels): Promise<void> {
+        this.setButtonLabels(labels);
+        await Navigation.setRoot(createTabsLayout(labels));
+    }
+
+    setLabels(labels: NavigationLabels): void {
+        this.setButtonLabels(labels);
+        for (const tabId of TAB_IDS) {
+            Navigation.mergeOptions(getStackId(tabId), {bottomTab: {text: labels.tabs[tabId]}});
+        }
+    }
+
+    selectTab(tabId: TabId): void {
+        Navigation.mergeOptions(BOTTOM_TABS_ID, {bottomTabs: {currentTabId: getStackId(tabId)}});
+    }
+
+    setTitle(componentId: string, title: string): void {
+        Navigation.mergeOptions(componentId, {topBar: {title: {text: title}}});
+    }
+
+    pushScreen<Id extends ScreenId>(componentId: string, screenId: Id, params: ScreenParams[Id]): Promise<void> {
+        return this.openOnce(screenId, () => Navigation.push(componentId, createScreenLayout(screenId, params)));
+    }
+
+    async replaceStack<Id extends ScreenId>(
+        componentId: string,
+        screenId: Id,
+        params: ScreenParams[Id],
+    ): Promise<void> {
+        await Navigation.setStackRoot(
+            componentId,
+            createScreenLayout(screenId, params, createModalOptions(this.closeLabel)),
+        );
+    }
+
+    async popScreen(componentId: string): Promise<void> {
+        await Navigation.pop(componentId);
+    }
+
+    async popToRoot(componentId: string): Promise<void> {
+        await Navigation.popToRoot(componentId);
+    }
+
+    showModal<Id extends ScreenId>(screenId: Id, params: ScreenParams[Id], options?: ModalOptions): Promise<void> {
+        const layout = createScreenLayout(screenId, params, createModalOptions(this.closeLabel, options));
+        return this.openOnce(screenId, () => Navigation.showModal({stack: {children: [layout]}}));
+    }
+
+    async dismissModal(componentId: string): Promise<void> {
+        await Navigation.dismissModal(componentId);
+    }
+
+    private setButtonLabels(labels: NavigationLabels): void {
+        this.closeLabel = labels.close;
+        Navigation.setDefaultOptions(createDefaultOptions(labels));
+    }
+
+    /** Ignores a double tap, which would otherwise open the screen twice. */
+    private async openOnce(screenId: ScreenId, openScreen: () => Promise<string>): Promise<void> {
+        if (this.openingScreenIds.has(screenId)) {
+            return;
+        }
+        this.openingScreenIds.add(screenId);
+        try {
+            await openScreen();
+        } finally {
+            this.openingScreenIds.delete(screenId);
+        }
+    }
+}

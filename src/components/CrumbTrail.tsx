@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Path, Svg} from 'react-native-svg';
+import {colors, radii, tones, type Tone} from '../styles/theme';
+import {Icon, type IconName} from './Icon';
+
+/** Miette's dotted trail, passing through an icon. */
+export function CrumbTrail({icon, tone = 'error'}: {icon: IconName; tone?: Tone}): ReactElement {
+    const {backgroundColor, color} = tones[tone];
+    return (
+        <View style={styles.frame} aria-hidden>
+            <Svg width={224} height={88}>
+                <Path
+                    d="M6 66C30 84 52 76 76 54S124 36 148 38S196 40 218 14"
+                    fill="none"
+                    stroke={colors.accent}
+                    strokeWidth={6}
+                    strokeLinecap="round"
+                    strokeDasharray="0.1 14"
+                />
+            </Svg>
+            <View style={[styles.disc, {backgroundColor}]}>
+                <Icon name={icon} size={36} color={color} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: {alignSelf: 'center', alignItems: 'center', justifyContent: 'center'},
+    disc: {
+        position: 'absolute',
+        width: 80,
+        height: 80,
+        borderRadius: radii.pill,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+});

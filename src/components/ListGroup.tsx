@@ -1,0 +1,88 @@
+import {Divider, ListItem} from '@rneui/themed';
+import {Children, Fragment, type ReactElement, type ReactNode} from 'react';
+import {Pressable, StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {cardStyle, colors, MIN_TARGET_SIZE, PRESSED_OPACITY, spacing} from '../styles/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+export function ListGroup({title, children}: {title?: string; children: ReactNode}): ReactElement {
+    return (
+        <View style={styles.group}>
+            {title ? (
+                <AppText variant="overline" role="heading" color={colors.secondaryText} style={styles.groupTitle}>
+                    {title}
+                </AppText>
+            ) : null}
+            <View style={cardStyle}>
+                {Children.toArray(children).map((row, index) => (
+                    <Fragment key={index}>
+                        {index > 0 && <Divider />}
+                        {row}
+                    </Fragment>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
+    title: string;
+    subtitle?: string;
+    icon?: IconName;
+    /** Replaces `icon`. */
+    leading?: ReactNode;
+    /** Replaces the chevron of a row with `onPress`; null shows nothing. */
+    trailing?: ReactNode;
+    isDestructive?: boolean;
+    onPress?(): void;
+}
+
+export function ListRow({
+    title,
+    subtitle,
+    icon,
+    leading,
+    trailing,
+    isDestructive,
+    onPress,
+    ...accessibilityProps
+}: ListRowProps): ReactElement {
+    const row = (
+        <ListItem containerStyle={styles.row} pad={0}>
+            <View style={styles.rowContent}>
+                {leading ?? (icon && <Icon name={icon} size={24} color={colors.primary} />)}
+                <View style={styles.rowText}>
+                    <AppText color={isDestructive ? colors.primary : colors.text}>{title}</AppText>
+                    {subtitle ? (
+                        <AppText variant="caption" color={colors.secondaryText}>
+                            {subtitle}
+                        </AppText>
+                    ) : null}
+                </View>
+                {trailing === undefined && onPress ? <Icon name="chevron-right" size={24} /> : trailing}
+            </View>
+        </ListItem>
+    );
+    if (!onPress) {
+        return row;
+    }
+    return (
+        <Pressable
+            role="button"
+            aria-label={subtitle ? `${title}, ${subtitle}` : title}
+            onPress={() => onPress()}
+            style={({pressed}) => pressed && styles.pressed}
+            {...accessibilityProps}>
+            {row}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: {gap: spacing.sm},
+    groupTitle: {marginTop: spacing.sm, marginHorizontal: spacing.md},
+    row: {minHeight: MIN_TARGET_SIZE + spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+    rowContent: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    rowText: {flex: 1},
+    pressed: {opacity: PRESSED_OPACITY},
+});

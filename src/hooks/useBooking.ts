@@ -1,0 +1,20 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useStore} from 'zustand';
+import type {LocalBooking} from '../entities/LocalBooking';
+import {USER_QUERY} from '../services/queryCache';
+import {useServices} from './useServices';
+
+/** Returns null once the booking's user has signed out. */
+export function useBooking(bookingId: string): LocalBooking | null {
+    return useStore(useServices().bookingStore.state, state => state.bookingsById[bookingId] ?? null);
+}
+
+/** Loads the booking's `content` while the phone has none. The result holds only the error and the retry. */
+export function useContentLoader(bookingId: string): UseQueryResult<null> {
+    const {downloads, signInPrompt} = useServices();
+    return useQuery({
+        queryKey: [USER_QUERY, 'content', bookingId],
+        queryFn: () => signInPrompt.runSignedIn(() => downloads.ensureContent(bookingId)).then(() => null),
+        enabled: useBooking(bookingId)?.content === null,
+    });
+}
