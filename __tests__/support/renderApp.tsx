@@ -1,0 +1,91 @@
+import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
+import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
+import {Navigation} from 'react-native-navigation';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {WixNavigator} from '../../src/adapters/native/WixNavigator';
+import type {TabId} from '../../src/definitions/screens';
+import {startApp, type RunningApp} from '../../src/startApp';
+import type {FakePhone} from './FakePhone';
+
+const WINDOW_METRICS = {frame: {x: 0, y: 0, width: 390, height: 844}, insets: {top: 47, right: 0, bottom: 34, left: 0}};
+
+let running: {app: RunningApp; phone: FakePhone} | null = null;
+
+mockNativeComponents();
+Navigation.registerComponent('LaunchScreen', () => () => null);
+
+/** Ends the app's process. Its requests in flight fail, and what `phone` stores remains. */
+async function stopRunningApp() {
+    if (!running) {
+        return;
+    }
+    const {app, phone} = running;
+    const networkMode = phone.network.mode;
+    running = null;
+    cleanup();
+    phone.network.setMode('offline');
+    await app.services.backgroundTasks.waitUntilIdle();
+    app.stopApp();
+    phone.network.setMode(networkMode);
+}
+
+afterEach(async () => {
+    const phone = running?.phone;
+    await stopRunningApp();
+    if (phone?.reportedErrors.length) {
+        throw phone.reportedErrors[0];
+    }
+});
+
+/** Launches the app on `phone` and returns its services. A second call in a test is a restart. */
+export async function renderApp(phone: FakePhone) {
+    await stopRunningApp();
+    // The mock keeps its layout in module state.
+    await Navigation.setRoot({root: {component: {name: 'LaunchScreen'}}});
+    const launchApp = () => {
+        running = {app: startApp(phone.createAdapters(new WixNavigator())), phone};
+    };
+    render(
+        <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+            <ApplicationMock entryPoint={launchApp} />
+        </SafeAreaProvider>,
+    );
+    await waitFor(() => getVisibleScreen().getByTestId('tab.explore'));
+    return running!.app.services;
+}
+
+/** Covered screens stay mounted, so every query is scoped to the visible one. */
+export function getVisibleScreen() {
+    return within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
+}
+
+export function findText(text: string | RegExp) {
+    return waitFor(() => getVisibleScreen().getByText(text));
+}
+
+export function findRole(role: string, name: string | RegExp) {
+    return waitFor(() => getVisibleScreen().getByRole(role, {name}));
+}
+
+/** Waits until the control is shown and enabled. */
+export async function pressControl(role: string, name: string | RegExp) {
+    const control = await waitFor(() => getVisibleScreen().getByRole(role, {name, disabled: false, busy: false}));
+    await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp) {
+    return pressControl('button', name);
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+    const input = await waitFor(() => getVisibleScreen().getByLabelText(label));
+    await act(async () => fireEvent.changeText(input, text));
+}
+
+export function selectTab(tabId: TabId) {
+    return act(async () => fireEvent.press(getVisibleScreen().getByTestId(`tab.${tabId}`)));
+}
+
+export function pressTopBarButton(testId: 'back' | 'close') {
+    return act(async () => fireEvent.press(getVisibleScreen().getByTestId(testId)));
+}
