@@ -1,0 +1,55 @@
+import {addDays, getInstant, getLocalDate} from '@miette/domain';
+import {FakeClock} from '../../dev/stand-ins/FakeClock';
+import {spawnServer} from '../../dev/testing/spawnServer';
+
+const TIMEZONE = 'Europe/Paris';
+const TEST_START_TIME = '10:30';
+
+/** The real server in a child process, and the clock that it shares with every phone of a test. */
+export class TestServer {
+    process!: Awaited<ReturnType<typeof spawnServer>>;
+    clock!: FakeClock;
+
+    get apiUrl() {
+        return this.process.apiUrl;
+    }
+
+    get tourId() {
+        return this.process.tourId;
+    }
+
+    /** Returns the Paris date `dayOffset` days from today. */
+    getDate(dayOffset = 0) {
+        return addDays(getLocalDate(this.clock.getNow(), TIMEZONE), dayOffset);
+    }
+
+    /** Returns the ISO timestamp of the Paris `time` (`HH:mm`), `dayOffset` days from today. */
+    getTimestamp(time: string, dayOffset = 0) {
+        return getInstant(this.getDate(dayOffset), time, TIMEZONE).toISOString();
+    }
+
+    async advanceClock(durationMs: number) {
+        if (durationMs < 0) {
+            throw new RangeError(`durationMs must not be negative, received ${durationMs}`);
+        }
+        this.clock.advanceClock(durationMs);
+        const serverNow = await this.process.getNow();
+        await this.process.advanceClock(Math.max(this.clock.getNow().getTime() - serverNow.getTime(), 0));
+    }
+
+    advanceClockTo(time: string, dayOffset = 0) {
+        return this.advanceClock(Date.parse(this.getTimestamp(time, dayOffset)) - this.clock.getNow().getTime());
+    }
+}
+
+/** Call once at the top of a test file. Each test starts at 10:30 Paris time on a new day. */
+export function setUpTestServer() {
+    const server = new TestServer();
+    beforeAll(async () => {
+        server.process = await spawnServer();
+        server.clock = new FakeClock(await server.process.getNow());
+    });
+    beforeEach(() => server.advanceClockTo(TEST_START_TIME, 1));
+    afterAll(() => server.process.stopServer());
+    return server;
+}
