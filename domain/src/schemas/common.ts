@@ -16,7 +16,10 @@ const YEAR_MESSAGE = 'must have a year from 2000 to 2999';
 export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_MESSAGE);
 
 /** An instant in UTC, as `Date.prototype.toISOString` writes it. */
-export const timestampSchema = z.iso.datetime().max(30);
+export const timestampSchema = z.iso
+    .datetime()
+    .max(30)
+    .refine(value => value >= '1970', 'must not be earlier than 1970');
 
 /** Wall-clock time from `00:00` to `24:00`. */
 export const timeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'must be a time in HH:mm format');

@@ -29,6 +29,20 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+/** The HTTP status of the error codes that only the back office receives. */
+export const OPERATOR_ERROR_STATUS = {
+    route_discontinuous: 400,
+    route_file_unreadable: 400,
+    route_too_long: 400,
+    route_without_line: 400,
+    tour_incomplete: 400,
+    booking_not_movable: 409,
+    edit_conflict: 409,
+    refund_exceeds_balance: 409,
+    shop_in_use: 409,
+} as const;
+export type OperatorErrorCode = keyof typeof OPERATOR_ERROR_STATUS;
+
 /** `code` is any string, so that an installed app can read the errors of a newer server. */
 export const errorResponseSchema = z.object({code: z.string(), message: z.string()});
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

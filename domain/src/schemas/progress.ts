@@ -9,6 +9,17 @@ const MAX_PROGRESS_ROW_COUNT = 100;
 export const redemptionMethodSchema = z.enum(['nfc', 'swipe']);
 export type RedemptionMethod = z.infer<typeof redemptionMethodSchema>;
 
+/** Why a stored redemption needs an operator's attention. */
+export const anomalyReasonSchema = z.enum([
+    'duplicate_redemption',
+    'booking_refunded',
+    'booking_moved',
+    'outside_window',
+    'future_timestamp',
+    'stop_archived',
+]);
+export type AnomalyReason = z.infer<typeof anomalyReasonSchema>;
+
 /** A stop without a row is in the `todo` state. */
 export const stopProgressSchema = z.object({
     stopId: idSchema,
@@ -24,6 +35,8 @@ export type StopProgress = z.infer<typeof stopProgressSchema>;
 /** Body of `POST /progress/sync`. With no rows, the call only fetches the canonical progress. */
 export const syncRequestSchema = z.object({
     bookingId: idSchema,
+    /** The version of the phone's download. Doing every stop of that version completes the booking. */
+    contentVersion: z.int32().min(1).optional(),
     startedAt: timestampSchema.nullable().default(null),
     lastStopOpenedAt: timestampSchema.nullable().default(null),
     progress: z.array(stopProgressSchema).max(MAX_PROGRESS_ROW_COUNT),
