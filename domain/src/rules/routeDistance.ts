@@ -20,6 +20,8 @@ export interface RouteIndex {
     stopPoints: Point[];
     /** Distance along the route from its start to each stop; never decreases. */
     stopOffsetsM: number[];
+    /** The route's length when it ends where it starts, and otherwise `Infinity`. */
+    loopLengthM: number;
 }
 
 export interface StopDistance {
@@ -74,17 +76,18 @@ const findMinimum = (values: number[]): number => values.reduce((minimum, value)
 function assignStopsToSegments(line: RouteLine, stopPoints: Point[]): number[] {
     // costsM[stop][segment] is the least total deviation of the stops up to `stop` when `stop` is on `segment`.
     const costsM: number[][] = [];
-    for (const stopPoint of stopPoints) {
-        const previousCostsM = costsM.at(-1);
-        let bestPreviousCostM = Infinity;
-        costsM.push(
-            listDeviationsM(line, stopPoint).map((deviationM, segmentIndex) => {
-                bestPreviousCostM = Math.min(bestPreviousCostM, previousCostsM?.[segmentIndex] ?? 0);
-                // Whole metres make two passes along one street tie, and a tie selects the earlier pass.
-                return bestPreviousCostM + Math.round(deviationM);
-            }),
-        );
-    }
+    stopPoints.forEach((stopPoint, stopIndex) => {
+        // Whole metres make two passes along one street tie, and a tie selects the earlier pass.
+        const stopCostsM = listDeviationsM(line, stopPoint).map(Math.round);
+        let earlierSegmentsCostM = Infinity;
+        costsM[stopIndex - 1]?.forEach((previousCostM, segmentIndex) => {
+            const previousOffsetM = projectOntoSegment(line, segmentIndex, stopPoints[stopIndex - 1]).offsetM;
+            const backtrackM = Math.max(previousOffsetM - projectOntoSegment(line, segmentIndex, stopPoint).offsetM, 0);
+            stopCostsM[segmentIndex] += Math.min(earlierSegmentsCostM, previousCostM + backtrackM);
+            earlierSegmentsCostM = Math.min(earlierSegmentsCostM, previousCostM);
+        });
+        costsM.push(stopCostsM);
+    });
     const segmentIndexes: number[] = [];
     for (const stopCostsM of costsM.reverse()) {
         const candidateCostsM = stopCostsM.slice(0, (segmentIndexes[0] ?? Infinity) + 1);
@@ -102,7 +105,9 @@ export function createRouteIndex(polyline: Polyline, stops: Coordinates[]): Rout
         const {offsetM} = projectOntoSegment(line, segmentIndex, stopPoints[stopIndex]);
         stopOffsetsM.push(Math.max(offsetM, stopOffsetsM.at(-1) ?? 0));
     });
-    return {...line, stopPoints, stopOffsetsM};
+    const lastIndex = polyline.length - 1;
+    const isLoop = line.ruler.distance(line.points[0], line.points[lastIndex]) <= SAME_STREET_TOLERANCE_M;
+    return {...line, stopPoints, stopOffsetsM, loopLengthM: isLoop ? line.pointOffsetsM[lastIndex] : Infinity};
 }
 
 /**
@@ -113,8 +118,9 @@ export function measureDistanceToStop(route: RouteIndex, position: Coordinates, 
     const point = convertToPoint(position);
     const deviationsM = listDeviationsM(route, point);
     const minDeviationM = findMinimum(deviationsM);
+    const straightLineM = route.ruler.distance(point, route.stopPoints[stopIndex]);
     if (minDeviationM > OFF_ROUTE_THRESHOLD_M) {
-        return {distanceM: route.ruler.distance(point, route.stopPoints[stopIndex]), isOffRoute: true};
+        return {distanceM: straightLineM, isOffRoute: true};
     }
 
     const projections: Projection[] = [];
@@ -125,14 +131,20 @@ export function measureDistanceToStop(route: RouteIndex, position: Coordinates, 
     });
     const legStartM = route.stopOffsetsM[stopIndex - 1] ?? 0;
     const legEndM = route.stopOffsetsM[stopIndex];
-    const getWalkingDistanceM = ({offsetM}: Projection): number => Math.abs(legEndM - offsetM);
+    const isOnLeg = ({offsetM}: Projection): boolean => offsetM >= legStartM && offsetM <= legEndM;
+    const getWalkingDistanceM = (candidate: Projection): number => {
+        const distanceM = Math.abs(legEndM - candidate.offsetM);
+        // Away from the leg, the shorter way around a loop may pass through the point where its two ends meet.
+        return isOnLeg(candidate) ? distanceM : Math.min(distanceM, route.loopLengthM - distanceM);
+    };
     projections.sort(
         (first, second) =>
             Math.round(first.deviationM) - Math.round(second.deviationM) ||
             getWalkingDistanceM(first) - getWalkingDistanceM(second),
     );
-    const projection = projections.find(({offsetM}) => offsetM >= legStartM && offsetM <= legEndM) ?? projections[0];
-    return {distanceM: getWalkingDistanceM(projection), isOffRoute: false};
+    const projection = projections.find(isOnLeg) ?? projections[0];
+    // The nearest point of the route can be the stop itself while the position is still a street away.
+    return {distanceM: Math.max(getWalkingDistanceM(projection), straightLineM), isOffRoute: false};
 }
 
 /** Returns the part of the route from the previous stop, or from the start, to the stop at `stopIndex`. */
