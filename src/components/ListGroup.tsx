@@ -78,6 +78,30 @@ export function ListRow({
     );
 }
 
+const CHOICE_ICONS = {
+    checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
+    radio: {checked: 'radiobox-marked', unchecked: 'radiobox-blank'},
+} as const;
+
+interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
+    role: keyof typeof CHOICE_ICONS;
+    isChecked: boolean;
+    onPress(): void;
+}
+
+export function ChoiceRow({role, isChecked, ...rowProps}: ChoiceRowProps): ReactElement {
+    const icon = CHOICE_ICONS[role][isChecked ? 'checked' : 'unchecked'];
+    return (
+        <ListRow
+            role={role}
+            aria-checked={isChecked}
+            leading={<Icon name={icon} size={26} color={isChecked ? colors.primary : colors.secondaryText} />}
+            trailing={null}
+            {...rowProps}
+        />
+    );
+}
+
 const styles = StyleSheet.create({
     group: {gap: spacing.sm},
     groupTitle: {marginTop: spacing.sm, marginHorizontal: spacing.md},

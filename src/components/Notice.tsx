@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorMessage} from '../hooks/useErrorMessage';
 import {radii, spacing, tones, type Tone} from '../styles/theme';
+import {hasErrorCode} from '../utils/AppError';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconText} from './IconText';
@@ -38,11 +40,29 @@ export function Notice({message, tone, icon = DEFAULT_ICONS[tone], action}: Noti
     );
 }
 
-/** Shows and announces the translated message of `error`. Renders nothing without an error. */
-export function ErrorNotice({error, action}: {error: unknown; action?: Action}): ReactElement | null {
-    const message = useErrorMessage(error);
+/** A notice that screen readers speak when it appears. Renders nothing without a `message`. */
+export function AnnouncedNotice({
+    message,
+    ...noticeProps
+}: Omit<NoticeProps, 'message'> & {message: string | null}): ReactElement | null {
     useAnnouncement(message);
-    return message === null ? null : <Notice tone="error" message={message} action={action} />;
+    return message === null ? null : <Notice message={message} {...noticeProps} />;
+}
+
+interface ErrorNoticeProps {
+    error: unknown;
+    /** Replaces the general message for an error that has no translation. */
+    fallbackMessage?: string;
+    action?: Action;
+}
+
+/** Shows and announces the translated message of `error`. Renders nothing without an error. */
+export function ErrorNotice({error, fallbackMessage, action}: ErrorNoticeProps): ReactElement {
+    const {t} = useTranslation();
+    const message = useErrorMessage(error, fallbackMessage);
+    // A cancelled sign-in needs no message, unless the notice holds the only way to retry.
+    const signInMessage = action && hasErrorCode(error, 'sign_in_cancelled') ? t('common.errors.unauthorized') : null;
+    return <AnnouncedNotice tone="error" message={message ?? signInMessage} action={action} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useServices} from '../hooks/useServices';
 import {colors} from '../styles/theme';
 import {Icon} from './Icon';
 
@@ -13,6 +14,12 @@ export function Photo({url, style}: {url: string | null; style: StyleProp<ViewSt
             )}
         </View>
     );
+}
+
+/** A public photo, whose `coverUrl` is relative to the API's address. */
+export function CoverPhoto({coverUrl, style}: {coverUrl: string | null; style: StyleProp<ViewStyle>}): ReactElement {
+    const {apiUrl} = useServices().adapters.config;
+    return <Photo url={coverUrl && apiUrl + coverUrl} style={style} />;
 }
 
 const styles = StyleSheet.create({

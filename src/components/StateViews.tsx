@@ -7,8 +7,7 @@ import {colors, spacing} from '../styles/theme';
 import {hasErrorCode} from '../utils/AppError';
 import {AppText} from './AppText';
 import {Button} from './Button';
-import {CrumbTrail} from './CrumbTrail';
-import type {IconName} from './Icon';
+import {Hero, type HeroProps} from './Hero';
 import type {Action} from './Notice';
 
 export function LoadingState({label}: {label?: string}): ReactElement {
@@ -24,25 +23,14 @@ export function LoadingState({label}: {label?: string}): ReactElement {
     );
 }
 
-interface EmptyStateProps {
-    icon: IconName;
-    title: string;
-    message?: string | null;
+interface EmptyStateProps extends HeroProps {
     action?: Action;
 }
 
-export function EmptyState({icon, title, message, action}: EmptyStateProps): ReactElement {
+export function EmptyState({action, ...heroProps}: EmptyStateProps): ReactElement {
     return (
         <ScrollView contentContainerStyle={styles.container} alwaysBounceVertical={false}>
-            <CrumbTrail icon={icon} />
-            <AppText variant="title" role="heading" style={styles.text}>
-                {title}
-            </AppText>
-            {message ? (
-                <AppText color={colors.secondaryText} style={styles.text}>
-                    {message}
-                </AppText>
-            ) : null}
+            <Hero {...heroProps} />
             {action && <Button {...action} />}
         </ScrollView>
     );

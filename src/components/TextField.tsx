@@ -1,17 +1,17 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors, MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, textStyles} from '../styles/theme';
 import {AppText} from './AppText';
+import {FieldError} from './FieldError';
 
 interface TextFieldProps extends TextInputProps {
+    ref?: Ref<TextInput>;
     label: string;
     hint?: string;
     errorMessage?: string | null;
 }
 
 export function TextField({label, hint, errorMessage, style, ...inputProps}: TextFieldProps): ReactElement {
-    useAnnouncement(errorMessage);
     return (
         <View style={styles.field}>
             <AppText variant="strong" aria-hidden>
@@ -29,11 +29,7 @@ export function TextField({label, hint, errorMessage, style, ...inputProps}: Tex
                 ]}
                 {...inputProps}
             />
-            {errorMessage ? (
-                <AppText variant="caption" role="alert" color={colors.primary}>
-                    {errorMessage}
-                </AppText>
-            ) : null}
+            <FieldError message={errorMessage} />
             {hint ? (
                 <AppText variant="caption" color={colors.secondaryText}>
                     {hint}

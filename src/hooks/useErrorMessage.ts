@@ -7,10 +7,13 @@ function hasTranslation(code: string): code is keyof typeof common.errors {
 }
 
 /** Returns what the user reads for `error`, or null when there is nothing to report. */
-export function useErrorMessage(error: unknown): string | null {
+export function useErrorMessage(error: unknown, fallbackMessage?: string): string | null {
     const {t} = useTranslation();
     if (!error || hasErrorCode(error, 'sign_in_cancelled')) {
         return null;
     }
-    return t(`common.errors.${error instanceof AppError && hasTranslation(error.code) ? error.code : 'unknown'}`);
+    if (error instanceof AppError && hasTranslation(error.code)) {
+        return t(`common.errors.${error.code}`);
+    }
+    return fallbackMessage ?? t('common.errors.unknown');
 }

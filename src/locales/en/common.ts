@@ -22,6 +22,7 @@ export const common = {
     photoCredit: 'Photo: {{credit}}',
     photoPosition: 'Photo {{position}} of {{total}}',
     offlineBanner: 'You’re offline. This is what was saved on your phone.',
+    linkFailed: 'No app on this phone can open this link.',
     offlineTitle: 'No connection',
     errorTitle: 'That didn’t work',
     stopTypes: {food: 'Tasting', heritage: 'Heritage', quiz: 'Quiz'},

@@ -24,6 +24,7 @@ export const common: typeof en.common = {
     photoCredit: 'Photo\u00a0: {{credit}}',
     photoPosition: 'Photo {{position}} sur {{total}}',
     offlineBanner: 'Vous êtes hors ligne. Voici ce qui est enregistré sur votre téléphone.',
+    linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
     offlineTitle: 'Pas de connexion',
     errorTitle: 'Cela n’a pas fonctionné',
     stopTypes: {food: 'Dégustation', heritage: 'Patrimoine', quiz: 'Quiz'},
