@@ -44,7 +44,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
     return z
         .string()
         .trim()
-        .refine(text => countCharacters(text) <= maxLength, `must have at most ${maxLength} characters`);
+        .refine(text => countCharacters(text) <= maxLength, {
+            message: `must have at most ${maxLength} characters`,
+            params: {maxLength},
+        });
 }
 
 export const PAGE_SIZE = 20;

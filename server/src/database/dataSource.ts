@@ -2,7 +2,7 @@ import {DataSource} from 'typeorm';
 import * as entities from '../entities';
 import {MIGRATIONS} from '../migrations';
 
-const CONNECT_TIMEOUT_MS = 3000;
+export const CONNECT_TIMEOUT_MS = 3000;
 const POOL_SIZE = 20;
 
 /** Returns the host, port and database name of `databaseUrl`, without its credentials. */
