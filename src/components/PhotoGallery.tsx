@@ -7,6 +7,8 @@ import {colors, radii, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Photo} from './Photo';
 
+export const GALLERY_ASPECT_RATIO = 3 / 2;
+
 /** Full-width photos that page sideways. Their URLs are absolute. */
 export function PhotoGallery({photos}: {photos: PhotoData[]}): ReactElement {
     const {t} = useTranslation();
@@ -38,7 +40,7 @@ export function PhotoGallery({photos}: {photos: PhotoData[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    photo: {aspectRatio: 3 / 2},
+    photo: {aspectRatio: GALLERY_ASPECT_RATIO},
     captions: {
         position: 'absolute',
         left: spacing.sm,

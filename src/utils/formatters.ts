@@ -3,6 +3,7 @@ import moment from 'moment';
 import 'moment/locale/fr';
 
 const NO_BREAK_SPACE = '\u00a0';
+const SHORT_DATE_PATTERN = ['D', 'MMM', 'YYYY'].join(NO_BREAK_SPACE);
 const MEGABYTE_UNITS: Record<Locale, string> = {en: 'MB', fr: 'Mo'};
 
 export interface Formatters {
@@ -12,6 +13,8 @@ export interface Formatters {
     formatLongDate(date: string): string;
     /** `8 Jan 2027`, from a `YYYY-MM-DD` date. */
     formatShortDate(date: string): string;
+    /** `8 Jan 2027`: the day of an ISO timestamp in the phone's time zone. Not for a booking's date. */
+    formatInstantDate(timestamp: string): string;
     /** `January 2027`, from a `YYYY-MM-DD` date. */
     formatMonth(date: string): string;
     /** `Sunday` for day 0. */
@@ -38,7 +41,8 @@ export function createFormatters(locale: Locale): Formatters {
     return {
         formatPrice: cents => priceFormat.format(cents / 100),
         formatLongDate: date => formatDate(date, 'dddd D MMMM YYYY'),
-        formatShortDate: date => formatDate(date, 'D MMM YYYY'),
+        formatShortDate: date => formatDate(date, SHORT_DATE_PATTERN),
+        formatInstantDate: timestamp => moment(timestamp).locale(locale).format(SHORT_DATE_PATTERN),
         formatMonth: date => formatDate(date, 'MMMM YYYY'),
         formatWeekday: day => moment.localeData(locale).weekdays()[day],
         formatDuration(durationMin) {

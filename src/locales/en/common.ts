@@ -1,5 +1,6 @@
 export const common = {
     tabs: {explore: 'Explore', myTours: 'My Tours', blog: 'Blog', profile: 'Profile'},
+    appName: 'Miette',
     tagline: 'Follow the crumbs',
     back: 'Back',
     cancel: 'Cancel',

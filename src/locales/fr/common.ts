@@ -2,6 +2,7 @@ import type {en} from '../en';
 
 export const common: typeof en.common = {
     tabs: {explore: 'Explorer', myTours: 'Mes balades', blog: 'Blog', profile: 'Profil'},
+    appName: 'Miette',
     tagline: 'Suivez les miettes',
     back: 'Retour',
     cancel: 'Annuler',
