@@ -1,0 +1,35 @@
+import {LOCALES, MINUTES_PER_DAY, MS_PER_MINUTE} from '@miette/domain';
+import {v7 as createUuid} from 'uuid';
+import type {Services} from '../../server/src/createServices';
+import {BlogPostEntity} from '../../server/src/entities';
+import {readPostBody, samplePosts} from './posts';
+import type {SampleImageStore} from './SampleImageStore';
+
+const ILLUSTRATION_PATH_PATTERN = /\.\.\/illustrations\/([a-z-]+)\.svg/g;
+const POST_INTERVAL_MS = 9 * MINUTES_PER_DAY * MS_PER_MINUTE;
+
+async function replaceImagePaths(markdown: string, images: SampleImageStore): Promise<string> {
+    let result = markdown;
+    for (const [imagePath, imageName] of markdown.matchAll(ILLUSTRATION_PATH_PATTERN)) {
+        result = result.replace(imagePath, (await images.storeImage(imageName)).url);
+    }
+    return result;
+}
+
+export async function seedPosts({dataSource, clock}: Services, images: SampleImageStore): Promise<void> {
+    for (const [index, post] of samplePosts.entries()) {
+        const cover = await images.storeImage(post.coverImageName);
+        const publishedAt = new Date(clock.getNow().getTime() - (index + 1) * POST_INTERVAL_MS);
+        for (const locale of LOCALES) {
+            await dataSource.manager.insert(BlogPostEntity, {
+                id: createUuid(),
+                locale,
+                title: post.title[locale],
+                bodyMarkdown: await replaceImagePaths(await readPostBody(post, locale), images),
+                coverId: cover.id,
+                publishedAt,
+                createdAt: publishedAt,
+            });
+        }
+    }
+}
