@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {addDays} from '../rules/time';
-import {dateSchema} from '../schemas/common';
+import {dateSchema, idParamsSchema} from '../schemas/common';
 
 /** The dashboard's "today" and the back office's timestamps. Each tour keeps its own time zone. */
 export const OPERATOR_TIMEZONE = 'Europe/Paris';
@@ -11,6 +11,8 @@ export const MAX_DATE_RANGE_DAYS = 366;
 
 /** `YYYY-MM`. */
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be a month in YYYY-MM format');
+
+export const monthParamsSchema = idParamsSchema.extend({month: monthSchema});
 
 export const listQuerySchema = z.object({
     page: z.coerce.number().int().min(1).max(MAX_PAGE_NUMBER).default(1),

@@ -1,4 +1,6 @@
+export * from './booking';
 export * from './common';
+export * from './dashboard';
 export * from './media';
 export * from './message';
 export * from './post';

@@ -19,14 +19,12 @@ export const operatorMessageSchema = z.object({
     body: z.string(),
     bookingId: idSchema.nullable(),
     createdAt: timestampSchema,
-    replyBody: z.string().nullable(),
-    repliedBy: z.string().nullable(),
-    repliedAt: timestampSchema.nullable(),
+    replies: z.array(z.object({id: idSchema, body: z.string(), repliedBy: z.string(), createdAt: timestampSchema})),
 });
 export type OperatorMessage = z.infer<typeof operatorMessageSchema>;
 
-/** Body of `POST /operator/messages/:id/reply`, which e-mails the customer and closes the message. */
-export const messageReplySchema = z.object({replyBody: createTextSchema(MAX_CONTACT_BODY_LENGTH).min(1)});
+/** Body of `POST /operator/messages/:id/replies`, which e-mails the customer and closes the message. */
+export const messageReplySchema = z.object({body: createTextSchema(MAX_CONTACT_BODY_LENGTH).min(1)});
 
 /** Body of `PUT /operator/messages/:id/status`. */
 export const messageStatusChangeSchema = z.object({status: messageStatusSchema});

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {emailSchema} from '../schemas/account';
-import {createTextSchema, dateSchema, idSchema, timestampSchema} from '../schemas/common';
+import {createTextSchema, dateSchema, idSchema, localeSchema, timestampSchema} from '../schemas/common';
 import {MAX_PRICE_CENTS} from '../schemas/tour';
 import {attendanceSchema, monthSchema} from './common';
 import {MAX_NAME_LENGTH} from './tourInput';
@@ -41,3 +41,6 @@ export const statementSchema = z.object({
     totalCents: z.int(),
 });
 export type Statement = z.infer<typeof statementSchema>;
+
+/** Query of `GET /operator/shops/:id/statements/:month/csv`. */
+export const statementCsvQuerySchema = z.object({locale: localeSchema.default('en')});

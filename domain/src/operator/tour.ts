@@ -25,8 +25,8 @@ export const tourSummarySchema = tourSchema.pick({
 });
 export type TourSummary = z.infer<typeof tourSummarySchema>;
 
-/** Body of `PUT /operator/tours/:id`. A stale `editVersion` gets `edit_conflict`. */
-export const tourUpdateSchema = tourInputSchema.extend({editVersion: z.int32()});
+/** Body of `PUT /operator/tours/:id`. A stale `revision` gets `edit_conflict`. */
+export const tourUpdateSchema = tourInputSchema.extend({revision: z.int32()});
 export type TourUpdate = z.infer<typeof tourUpdateSchema>;
 
 const editableStopSchema = stopInputSchema.extend({stickerId: z.string().nullable()});
@@ -46,6 +46,7 @@ export const calendarDaySchema = attendanceSchema.extend({
     /** The operator's choice. A day that is open is not bookable when it is past, too far ahead or has a closed shop. */
     isOpen: z.boolean(),
     isBookable: z.boolean(),
+    isPast: z.boolean(),
     closedShopNames: z.array(z.string()),
 });
 export type CalendarDay = z.infer<typeof calendarDaySchema>;

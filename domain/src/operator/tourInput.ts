@@ -11,6 +11,7 @@ export const MAX_SHORT_TEXT_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 5000;
 export const MAX_STOP_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
+export const MAX_CHOICE_COUNT = 6;
 export const MAX_ROUTE_POINT_COUNT = 5000;
 
 /** A draft may leave either language empty; publication requires both. */
@@ -24,8 +25,11 @@ const longTextSchema = createTranslationSchema(MAX_LONG_TEXT_LENGTH);
 
 export const quizQuestionInputSchema = z.object({
     prompt: shortTextSchema,
-    choices: z.array(nameSchema).max(6),
-    correctIndex: z.int().min(0).max(5),
+    choices: z.array(nameSchema).max(MAX_CHOICE_COUNT),
+    correctIndex: z
+        .int()
+        .min(0)
+        .max(MAX_CHOICE_COUNT - 1),
 });
 export type QuizQuestionInput = z.infer<typeof quizQuestionInputSchema>;
 

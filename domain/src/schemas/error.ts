@@ -33,6 +33,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export const OPERATOR_ERROR_STATUS = {
     route_discontinuous: 400,
     route_file_unreadable: 400,
+    route_invalid_coordinates: 400,
     route_too_long: 400,
     route_without_line: 400,
     tour_incomplete: 400,
@@ -40,6 +41,7 @@ export const OPERATOR_ERROR_STATUS = {
     edit_conflict: 409,
     refund_exceeds_balance: 409,
     shop_in_use: 409,
+    tour_in_use: 409,
 } as const;
 export type OperatorErrorCode = keyof typeof OPERATOR_ERROR_STATUS;
 

@@ -1,0 +1,70 @@
+import type {Anomaly, FailedEmail, FailedRefund, ListPage, ListQuery} from '@miette/domain/operator';
+import type {DataSource} from 'typeorm';
+import {requireRecord} from '../../../ApiError';
+import type {Clock} from '../../../Clock';
+import {BookingEntity, OutboxEmailEntity, RedemptionEntity, RefundEntity, StopEntity} from '../../../entities';
+import {findListPage, loadRowsById, mapListPage} from '../listQueries';
+import {serializeCreatedAt} from '../timestamps';
+
+const UNRESOLVED = {where: {needsReview: true}, order: {id: 'DESC'}} as const;
+
+/** Lists what needs an operator's attention. Resolving an alert that is already resolved does nothing. */
+export class AlertService {
+    constructor(
+        private readonly dataSource: DataSource,
+        private readonly clock: Clock,
+    ) {}
+
+    async listAnomalies(query: ListQuery): Promise<ListPage<Anomaly>> {
+        const page = await findListPage(this.dataSource.getRepository(RedemptionEntity), query, UNRESOLVED);
+        const stopIds = page.items.map(redemption => redemption.stopId);
+        const stops = await loadRowsById(this.dataSource.getRepository(StopEntity), stopIds);
+        return mapListPage(await this.addBookingReferences(page), redemption => ({
+            ...redemption,
+            stopName: stops[redemption.stopId].name,
+            redeemedAt: redemption.redeemedAt.toISOString(),
+            anomalyReason: requireRecord(redemption.anomalyReason, `anomalyReason of redemption ${redemption.id}`),
+        }));
+    }
+
+    async listFailedRefunds(query: ListQuery): Promise<ListPage<FailedRefund>> {
+        const page = await findListPage(this.dataSource.getRepository(RefundEntity), query, UNRESOLVED);
+        return mapListPage(await this.addBookingReferences(page), serializeCreatedAt);
+    }
+
+    async listFailedEmails(query: ListQuery): Promise<ListPage<FailedEmail>> {
+        const page = await findListPage(this.dataSource.getRepository(OutboxEmailEntity), query, {
+            where: {status: 'failed'},
+            order: {id: 'DESC'},
+        });
+        return mapListPage(page, serializeCreatedAt);
+    }
+
+    async resolveAnomaly(id: string): Promise<void> {
+        await this.dataSource.manager.update(RedemptionEntity, id, {needsReview: false});
+    }
+
+    async resolveFailedRefund(id: string): Promise<void> {
+        await this.dataSource.manager.update(RefundEntity, id, {needsReview: false});
+    }
+
+    async discardFailedEmail(id: string): Promise<void> {
+        await this.dataSource.manager.delete(OutboxEmailEntity, {id, status: 'failed'});
+    }
+
+    async retryFailedEmail(id: string): Promise<void> {
+        await this.dataSource.manager.update(
+            OutboxEmailEntity,
+            {id, status: 'failed'},
+            {status: 'pending', attemptCount: 0, nextAttemptAt: this.clock.getNow()},
+        );
+    }
+
+    private async addBookingReferences<Row extends {bookingId: string}>(
+        page: ListPage<Row>,
+    ): Promise<ListPage<Row & {bookingReference: string}>> {
+        const bookingIds = page.items.map(row => row.bookingId);
+        const bookings = await loadRowsById(this.dataSource.getRepository(BookingEntity), bookingIds);
+        return mapListPage(page, row => ({...row, bookingReference: bookings[row.bookingId].bookingReference}));
+    }
+}
