@@ -1,6 +1,6 @@
 import {addDays, getInstant, getLocalDate} from '@miette/domain';
-import {FakeClock} from '../../dev/stand-ins/FakeClock';
 import {spawnServer} from '../../dev/testing/spawnServer';
+import type {Clock} from '../../src/adapters/Clock';
 
 const TIMEZONE = 'Europe/Paris';
 const TEST_START_TIME = '10:30';
@@ -8,7 +8,10 @@ const TEST_START_TIME = '10:30';
 /** The real server in a child process, and the clock that it shares with every phone of a test. */
 export class TestServer {
     process!: Awaited<ReturnType<typeof spawnServer>>;
-    clock!: FakeClock;
+
+    get clock(): Clock {
+        return this.process;
+    }
 
     get apiUrl() {
         return this.process.apiUrl;
@@ -28,13 +31,8 @@ export class TestServer {
         return getInstant(this.getDate(dayOffset), time, TIMEZONE).toISOString();
     }
 
-    async advanceClock(durationMs: number) {
-        if (durationMs < 0) {
-            throw new RangeError(`durationMs must not be negative, received ${durationMs}`);
-        }
-        this.clock.advanceClock(durationMs);
-        const serverNow = await this.process.getNow();
-        await this.process.advanceClock(Math.max(this.clock.getNow().getTime() - serverNow.getTime(), 0));
+    advanceClock(durationMs: number) {
+        return this.process.advanceClock(durationMs);
     }
 
     advanceClockTo(time: string, dayOffset = 0) {
@@ -43,11 +41,10 @@ export class TestServer {
 }
 
 /** Call once at the top of a test file. Each test starts at 10:30 Paris time on a new day. */
-export function setUpTestServer() {
+export function setUpTestServer(options?: Parameters<typeof spawnServer>[0]) {
     const server = new TestServer();
     beforeAll(async () => {
-        server.process = await spawnServer();
-        server.clock = new FakeClock(await server.process.getNow());
+        server.process = await spawnServer(options);
     });
     beforeEach(() => server.advanceClockTo(TEST_START_TIME, 1));
     afterAll(() => server.process.stopServer());

@@ -12,4 +12,6 @@ export interface LocalBooking extends Booking {
     progress: StoredStopProgress[];
     syncState: SyncState;
     unsentReview: ReviewRequest | null;
+    /** A review written offline that the server did not allow, as after a refund or a date change. */
+    refusedReview: ReviewRequest | null;
 }

@@ -10,6 +10,8 @@ export interface Submission {
     bookingId: string | null;
     payload: SubmissionPayload;
     createdAt: string;
+    /** The server does not allow this review. It is not sent again, and its text stays for the author. */
+    isRefused: boolean;
 }
 
 export const SubmissionEntity = new EntitySchema<Submission>({
@@ -20,5 +22,6 @@ export const SubmissionEntity = new EntitySchema<Submission>({
         bookingId: {type: 'text', nullable: true},
         payload: {type: 'simple-json'},
         createdAt: {type: 'text'},
+        isRefused: {type: 'boolean'},
     },
 });

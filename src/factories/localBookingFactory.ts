@@ -1,4 +1,10 @@
-import {areAllStopsDone, isWithinTourWindow, type Booking, type BookingStatus} from '@miette/domain';
+import {
+    areAllStopsDone,
+    isWithinTourWindow,
+    type Booking,
+    type BookingStatus,
+    type ReviewRequest,
+} from '@miette/domain';
 import type {BookingProgress} from '../entities/BookingProgress';
 import type {LocalBooking} from '../entities/LocalBooking';
 import type {StoredContent} from '../entities/StoredContent';
@@ -22,6 +28,10 @@ function deriveStatus(serverStatus: BookingStatus, isStarted: boolean, isFinishe
     return serverStatus === 'confirmed' ? 'started' : serverStatus;
 }
 
+function findReview(submissions: Submission[]): ReviewRequest | null {
+    return submissions.flatMap(({payload}) => (payload.type === 'review' ? [payload.request] : []))[0] ?? null;
+}
+
 export function createLocalBooking(booking: Booking, rows: BookingRows): LocalBooking {
     const {storedContent, bookingProgress, stopProgress, submissions} = rows;
     // An event outside the window belongs to a date from which the operator has since moved the booking.
@@ -33,7 +43,6 @@ export function createLocalBooking(booking: Booking, rows: BookingRows): LocalBo
         storedContent?.content.stops ?? [],
         new Set(stopProgress.map(row => row.stopId)),
     );
-    const unsentReviews = submissions.flatMap(({payload}) => (payload.type === 'review' ? [payload.request] : []));
     return {
         ...booking,
         status: deriveStatus(booking.status, startedAt !== null, isFinished),
@@ -43,6 +52,7 @@ export function createLocalBooking(booking: Booking, rows: BookingRows): LocalBo
         fileState: storedContent?.fileState ?? 'missing',
         progress: stopProgress,
         syncState: [bookingProgress, ...stopProgress].some(row => row?.syncState === 'local') ? 'local' : 'synced',
-        unsentReview: unsentReviews[0] ?? null,
+        unsentReview: findReview(submissions.filter(({isRefused}) => !isRefused)),
+        refusedReview: findReview(submissions.filter(({isRefused}) => isRefused)),
     };
 }

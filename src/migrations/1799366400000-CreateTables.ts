@@ -41,7 +41,8 @@ export class CreateTables1799366400000 implements MigrationInterface {
             "userId" text NOT NULL,
             "bookingId" text,
             "payload" text NOT NULL,
-            "createdAt" text NOT NULL
+            "createdAt" text NOT NULL,
+            "isRefused" boolean NOT NULL
         )`);
     }
 

@@ -1,4 +1,5 @@
 import {canAccessContent, isBookingClosed} from '@miette/domain';
+import {Mutex} from 'async-mutex';
 import type {Clock} from '../adapters/Clock';
 import {BookingProgressEntity} from '../entities/BookingProgress';
 import type {LocalBooking} from '../entities/LocalBooking';
@@ -6,18 +7,23 @@ import {StoredBookingEntity} from '../entities/StoredBooking';
 import {StoredContentEntity} from '../entities/StoredContent';
 import {StoredStopProgressEntity} from '../entities/StoredStopProgress';
 import {SubmissionEntity} from '../entities/Submission';
+import {isRefusal} from '../utils/AppError';
 import type {ApiClient} from './ApiClient';
 import type {BackgroundTasks} from './BackgroundTasks';
 import type {BookingService} from './BookingService';
 import type {BookingStore} from './BookingStore';
 import type {Database} from './Database';
 import type {DownloadService} from './DownloadService';
+import type {DraftStore} from './DraftStore';
 import type {SessionStore} from './SessionStore';
 import type {SettingsService} from './SettingsService';
 import type {SyncService} from './SyncService';
 
 /** Sign-out, account deletion, and the profile that the server keeps. */
 export class AccountService {
+    /** A second change must be compared with the response to the first. */
+    private readonly profileMutex = new Mutex();
+
     constructor(
         private readonly api: ApiClient,
         private readonly backgroundTasks: BackgroundTasks,
@@ -26,19 +32,22 @@ export class AccountService {
         private readonly clock: Clock,
         private readonly database: Database,
         private readonly downloads: DownloadService,
+        private readonly drafts: DraftStore,
         private readonly session: SessionStore,
         private readonly settings: SettingsService,
         private readonly sync: SyncService,
     ) {}
 
     /** Sends the language and the reminder setting when the server's differ. */
-    async syncProfile(): Promise<void> {
-        const {user} = this.session.state.getState();
-        const {reminderEnabled} = this.settings.state.getState();
-        const locale = this.settings.getLocale();
-        if (user && (user.locale !== locale || user.reminderEnabled !== reminderEnabled)) {
-            await this.session.updateUser(await this.api.updateUser({locale, reminderEnabled}));
-        }
+    syncProfile(): Promise<void> {
+        return this.profileMutex.runExclusive(async () => {
+            const {user} = this.session.state.getState();
+            const {reminderEnabled} = this.settings.state.getState();
+            const locale = this.settings.getLocale();
+            if (user && (user.locale !== locale || user.reminderEnabled !== reminderEnabled)) {
+                await this.session.updateUser(await this.api.updateUser({locale, reminderEnabled}));
+            }
+        });
     }
 
     /** Works offline. Unsynced rows stay under their `userId`; otherwise signing out would undo a redemption. */
@@ -50,8 +59,17 @@ export class AccountService {
 
     /** Syncs, then returns the paid bookings that deleting the account would forfeit. */
     async prepareDeletion(): Promise<LocalBooking[]> {
-        await this.sync.syncAll();
-        await this.bookings.refreshBookings();
+        try {
+            await this.sync.syncAll();
+        } catch (error) {
+            if (!isRefusal(error)) {
+                throw error;
+            }
+        }
+        let cursor = await this.bookings.refreshBookings();
+        while (cursor !== null) {
+            cursor = await this.bookings.fetchPage(cursor);
+        }
         const now = this.clock.getNow();
         return this.bookingStore
             .listBookings()
@@ -72,6 +90,7 @@ export class AccountService {
         const {userId} = progressFilter;
         await this.session.clearSession();
         await this.settings.updateSettings({allergens: []});
+        await this.drafts.clearDrafts();
         await this.database.runTransaction(async manager => {
             await manager.delete(StoredBookingEntity, {userId});
             await manager.delete(StoredContentEntity, {userId});

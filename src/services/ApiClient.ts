@@ -3,6 +3,7 @@ import type {z} from 'zod';
 import type {HttpRequest} from '../adapters/HttpTransport';
 import {
     assertNoContent,
+    createResponseError,
     parseBody,
     parseSuccess,
     type HttpClient,
@@ -154,11 +155,22 @@ export class ApiClient {
         return parseSuccess(await this.http.sendRequest('GET', path), schema);
     }
 
-    private sendWithToken(
+    /** Rejects with `user_changed` when the response arrives after its user has signed out. */
+    private async sendWithToken(
         method: HttpRequest['method'],
         path: string,
         options?: RequestOptions,
     ): Promise<HttpResponse> {
-        return this.http.sendRequest(method, path, {...options, token: this.session.state.getState().token});
+        const userId = this.session.getUserId();
+        const {token} = this.session.state.getState();
+        const response = await this.http.sendRequest(method, path, {...options, token});
+        this.session.assertSignedIn(userId);
+        if (response.status === domain.ERROR_STATUS.unauthorized) {
+            // This throws `invalid_response` for the 401 of a captive portal, which says nothing about the token.
+            const error = createResponseError(response);
+            this.session.discardToken(token);
+            throw error;
+        }
+        return response;
     }
 }

@@ -47,10 +47,7 @@ export class AuthService {
     async renewTokenIfDue(): Promise<void> {
         const {token} = this.session.state.getState();
         if (token !== null && isPastHalfLifetime(token)) {
-            const renewedSession = await this.api.renewToken();
-            if (this.session.state.getState().token === token) {
-                await this.session.saveSession(renewedSession);
-            }
+            await this.session.replaceToken(token, (await this.api.renewToken()).token);
         }
     }
 

@@ -27,7 +27,7 @@ export class BookingService {
     /** Fetches the first page and returns the cursor of the next. */
     async refreshBookings(): Promise<string | null> {
         const nextCursor = await this.fetchPage(null);
-        // The list omits a booking cancelled before payment, and only reading a pending one checks its payment.
+        // The list omits a booking cancelled before payment, so its stored copy would stay pending.
         for (const booking of this.bookingStore.listBookings().filter(({status}) => status === 'pending_payment')) {
             await this.fetchBooking(booking.id);
         }

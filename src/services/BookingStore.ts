@@ -49,8 +49,8 @@ export async function readBookings(
 export async function writeBooking(manager: EntityManager, booking: Booking): Promise<void> {
     const key = {bookingId: booking.id};
     const previous = (await manager.findOneBy(StoredBookingEntity, key))?.booking;
-    // Responses can arrive out of order, and neither a payment nor a review is ever undone.
-    if (previous?.paidAt && !booking.paidAt) {
+    // Responses can arrive out of order, and no payment, cancellation or review is ever undone.
+    if ((previous?.paidAt && !booking.paidAt) || (previous?.status === 'cancelled' && booking.status !== 'cancelled')) {
         return;
     }
     const review = booking.review ?? previous?.review ?? null;
@@ -89,7 +89,7 @@ export class BookingStore {
         const userId = this.session.getUserId();
         if (userId !== null && !this.state.getState().isLoaded) {
             const bookingsById = await this.database.runTransaction(manager => readBookings(manager, userId));
-            this.assertSignedIn(userId);
+            this.session.assertSignedIn(userId);
             this.state.setState({isLoaded: true, bookingsById});
         }
     }
@@ -101,11 +101,12 @@ export class BookingStore {
         writeRows: (manager: EntityManager) => Promise<unknown>,
     ): Promise<void> {
         const updatedBookings = await this.database.runTransaction(async manager => {
-            this.assertSignedIn(userId);
+            // A write that was queued before sign-out must not put that user's data back on the phone.
+            this.session.assertSignedIn(userId);
             await writeRows(manager);
             return readBookings(manager, userId, bookingIds);
         });
-        this.assertSignedIn(userId);
+        this.session.assertSignedIn(userId);
         // Unchanged parts keep their identity, so a redemption does not make the map reload its route.
         this.state.setState(({bookingsById}) => ({
             bookingsById: replaceEqualDeep(bookingsById, {...bookingsById, ...updatedBookings}),
@@ -123,12 +124,5 @@ export class BookingStore {
 
     saveBooking(booking: Booking): Promise<void> {
         return this.saveBookings(booking.userId, [booking]);
-    }
-
-    /** A response that arrives after sign-out must not put that user's data back on the phone. */
-    private assertSignedIn(userId: string): void {
-        if (userId !== this.session.getUserId()) {
-            throw new AppError('user_changed', `User ${userId} is no longer signed in`);
-        }
     }
 }

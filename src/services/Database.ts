@@ -7,6 +7,10 @@ import {StoredContentEntity} from '../entities/StoredContent';
 import {StoredStopProgressEntity} from '../entities/StoredStopProgress';
 import {SubmissionEntity} from '../entities/Submission';
 import {CreateTables1799366400000} from '../migrations/1799366400000-CreateTables';
+import {AppError} from '../utils/AppError';
+
+/** react-native-sqlite-storage passes no result code on Android. */
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 /** The phone's SQLite database. It opens and migrates on first use. */
 export class Database {
@@ -21,9 +25,26 @@ export class Database {
      */
     runTransaction<Result>(runQueries: (manager: EntityManager) => Promise<Result>): Promise<Result> {
         return this.mutex.runExclusive(async () => {
-            this.dataSource ??= await this.openDataSource();
-            return this.dataSource.transaction(runQueries);
+            try {
+                this.dataSource ??= await this.openDataSource();
+                return await this.dataSource.transaction(runQueries);
+            } catch (error) {
+                await this.closeIfRollbackFailed();
+                throw String(error).includes(SQLITE_FULL_MESSAGE) ? new AppError('storage_full', String(error)) : error;
+            }
         });
+    }
+
+    /**
+     * On a full disk SQLite rolls back by itself, so TypeORM's ROLLBACK fails and it considers the transaction open.
+     * It would then run later transactions as savepoints, and could acknowledge a redemption that is never committed.
+     */
+    private async closeIfRollbackFailed(): Promise<void> {
+        const {dataSource} = this;
+        if (dataSource?.createQueryRunner().isTransactionActive) {
+            this.dataSource = null;
+            await dataSource.destroy();
+        }
     }
 
     private async openDataSource(): Promise<DataSource> {

@@ -29,7 +29,7 @@ export function parseBody<Body>({status, text}: HttpResponse, schema: z.ZodType<
     }
 }
 
-function createResponseError(response: HttpResponse): AppError {
+export function createResponseError(response: HttpResponse): AppError {
     const {code, message} = parseBody(response, errorResponseSchema);
     return new AppError(isErrorCode(code) ? code : 'internal_error', message);
 }

@@ -2,6 +2,7 @@ import {stopProgressSchema, type SyncRequest, type SyncResponse} from '@miette/d
 import {Mutex} from 'async-mutex';
 import type {EntityManager} from 'typeorm';
 import {BookingProgressEntity} from '../entities/BookingProgress';
+import {StoredContentEntity} from '../entities/StoredContent';
 import {StoredStopProgressEntity} from '../entities/StoredStopProgress';
 import type {ApiClient} from './ApiClient';
 import {writeBooking, type BookingStore} from './BookingStore';
@@ -11,8 +12,10 @@ async function readSyncRequest(manager: EntityManager, userId: string, bookingId
     const where = {userId, bookingId, syncState: 'local' as const};
     const bookingProgress = await manager.findOneBy(BookingProgressEntity, where);
     const stopProgress = await manager.findBy(StoredStopProgressEntity, where);
+    const storedContent = await manager.findOneBy(StoredContentEntity, {bookingId});
     return {
         bookingId,
+        contentVersion: storedContent?.content.contentVersion,
         startedAt: bookingProgress?.startedAt ?? null,
         lastStopOpenedAt: bookingProgress?.lastStopOpenedAt ?? null,
         progress: stopProgress.map(row => stopProgressSchema.parse(row)),

@@ -6,7 +6,7 @@ import {AppError} from '../utils/AppError';
 
 const USER_KEY = 'session.user';
 
-/** `user` stays set when `token` has expired or is missing, so that downloaded tours still open. */
+/** `user` stays set when the server has rejected `token` or it is missing, so that downloaded tours still open. */
 export interface SessionState {
     user: User | null;
     token: string | null;
@@ -32,6 +32,17 @@ export class SessionStore {
         return userId;
     }
 
+    assertSignedIn(userId: string | null): void {
+        if (userId !== this.getUserId()) {
+            throw new AppError('user_changed', `User ${userId} is no longer the signed-in user`);
+        }
+    }
+
+    needsSignIn(): boolean {
+        const {user, token} = this.state.getState();
+        return user !== null && token === null;
+    }
+
     async restoreSession(): Promise<void> {
         const userJson = await this.keyValueStore.getItem(USER_KEY);
         // The iOS Keychain survives a reinstall, so a token without a stored user is ignored.
@@ -45,6 +56,21 @@ export class SessionStore {
         await this.tokenStore.setToken(token);
         await this.keyValueStore.setItem(USER_KEY, JSON.stringify(user));
         this.state.setState({token, user});
+    }
+
+    /** Does nothing when the session has changed since `previousToken` was read. */
+    async replaceToken(previousToken: string, token: string): Promise<void> {
+        if (this.state.getState().token === previousToken) {
+            this.state.setState({token});
+            await this.tokenStore.setToken(token);
+        }
+    }
+
+    /** The stored copy stays, so the next launch recovers from a 401 that was the server's fault. */
+    discardToken(rejectedToken: string | null): void {
+        if (this.state.getState().token === rejectedToken) {
+            this.state.setState({token: null});
+        }
     }
 
     async updateUser(user: User): Promise<void> {

@@ -12,8 +12,12 @@ export class SignInPrompt {
         private readonly session: SessionStore,
     ) {}
 
-    /** Rejects with `sign_in_cancelled` when sign-in is needed and the user closes the screen. */
+    /**
+     * Rejects with `sign_in_cancelled` when sign-in is needed and the user closes the screen, and with `user_changed`
+     * when another user signs in: the interrupted action, such as account deletion, was not meant for that account.
+     */
     async runSignedIn<Result>(runAction: () => Promise<Result>): Promise<Result> {
+        const userId = this.session.getUserId();
         try {
             this.session.requireUserId();
             return await runAction();
@@ -24,6 +28,9 @@ export class SignInPrompt {
         }
         if (!(await this.requestSignIn())) {
             throw new AppError('sign_in_cancelled', 'The Sign-in screen closed without a new session');
+        }
+        if (userId !== null) {
+            this.session.assertSignedIn(userId);
         }
         return runAction();
     }

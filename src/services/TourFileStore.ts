@@ -56,18 +56,22 @@ export class TourFileStore {
         return resolveMapStyle(styleJson, this.fileStore.getFileUrl(directory));
     }
 
-    /** Downloads the files of `content` that the phone lacks. Calls must not overlap. */
-    async downloadFiles(content: TourContent, onProgress: (progress: DownloadProgress) => void): Promise<void> {
+    async listMissingFiles(content: TourContent): Promise<DownloadFile[]> {
         const files = createDownloadFiles(content);
         const isStored = await Promise.all(files.map(file => this.fileStore.hasFile(file.path)));
-        const missingFiles = files.filter((_file, index) => !isStored[index]);
+        return files.filter((_file, index) => !isStored[index]);
+    }
+
+    /** Downloads the files of `content` that the phone lacks. Calls must not overlap. */
+    async downloadFiles(content: TourContent, onProgress: (progress: DownloadProgress) => void): Promise<void> {
+        const missingFiles = await this.listMissingFiles(content);
         const missingBytes = sumSizeBytes(missingFiles);
         const freeBytes = await this.fileStore.getFreeBytes();
         if (missingBytes > 0 && missingBytes + RESERVED_BYTES > freeBytes) {
             throw new AppError('storage_full', `Download needs ${missingBytes} bytes, freeBytes is ${freeBytes}`);
         }
 
-        const totalBytes = sumSizeBytes(files);
+        const totalBytes = sumSizeBytes(createDownloadFiles(content));
         let storedBytes = totalBytes - missingBytes;
         const reportProgress = (writtenBytes: number): void =>
             onProgress({downloadedBytes: storedBytes + writtenBytes, totalBytes});
@@ -82,6 +86,7 @@ export class TourFileStore {
         const usedPaths = new Set(
             contents.flatMap(({map, media}) => [...media.map(getMediaPath), map && getMapDirectory(map)]),
         );
+        await this.fileStore.deletePath(PARTIAL_FILE_PATH);
         for (const directory of [MEDIA_DIRECTORY, MAPS_DIRECTORY]) {
             const paths = (await this.fileStore.listDirectory(directory)).map(name => `${directory}/${name}`);
             for (const unusedPath of paths.filter(path => !usedPaths.has(path))) {

@@ -10,6 +10,7 @@ import {BookingService} from './BookingService';
 import {BookingStore} from './BookingStore';
 import {Database} from './Database';
 import {DownloadService} from './DownloadService';
+import {DraftStore} from './DraftStore';
 import {HttpClient} from './HttpClient';
 import {LocationService} from './LocationService';
 import {NarrationService} from './NarrationService';
@@ -34,6 +35,7 @@ export interface Services {
     bookings: BookingService;
     bookingStore: BookingStore;
     downloads: DownloadService;
+    drafts: DraftStore;
     i18n: I18n;
     location: LocationService;
     narration: NarrationService;
@@ -63,8 +65,9 @@ export function createServices(adapters: Adapters): Services {
     const submissionQueue = new SubmissionQueue(api, bookings, bookingStore, clock, database);
     const sync = new SyncService(backgroundTasks, keyValueStore, progressUploader, session, submissionQueue);
     const tourFiles = new TourFileStore(api, config.apiUrl, adapters.fileStore);
-    const downloads = new DownloadService(api, bookingStore, clock, sync, tourFiles);
+    const downloads = new DownloadService(api, backgroundTasks, bookingStore, clock, sync, tourFiles);
     const reminders = new ReminderService(bookingStore, clock, i18n, adapters.notificationScheduler, settings);
+    const drafts = new DraftStore(keyValueStore);
     const account = new AccountService(
         api,
         backgroundTasks,
@@ -73,6 +76,7 @@ export function createServices(adapters: Adapters): Services {
         clock,
         database,
         downloads,
+        drafts,
         session,
         settings,
         sync,
@@ -86,6 +90,7 @@ export function createServices(adapters: Adapters): Services {
         bookings,
         bookingStore,
         downloads,
+        drafts,
         i18n,
         location: new LocationService(adapters.appLifecycle, adapters.locationProvider),
         narration: new NarrationService(adapters.audioPlayer),

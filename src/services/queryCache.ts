@@ -1,6 +1,6 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
-import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+import type {PersistedClient, PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
 import type {Adapters} from '../adapters/Adapters';
 
 /** A query whose key starts with this is stored on the phone and shown offline. It must hold only public data. */
@@ -19,13 +19,22 @@ export function createQueryClient(): QueryClient {
     });
 }
 
+/** Drops each query's last error, which would come back as a plain object and show on a phone that is online again. */
+function serializeCache(client: PersistedClient): string {
+    const queries = client.clientState.queries.map(query => ({
+        ...query,
+        state: {...query.state, status: 'success', error: null, fetchFailureReason: null},
+    }));
+    return JSON.stringify({...client, clientState: {mutations: [], queries}});
+}
+
 export function createPersistOptions(
     queryClient: QueryClient,
     {config, keyValueStore}: Adapters,
 ): PersistQueryClientOptions {
     return {
         queryClient,
-        persister: createAsyncStoragePersister({storage: keyValueStore, key: 'queryCache'}),
+        persister: createAsyncStoragePersister({storage: keyValueStore, key: 'queryCache', serialize: serializeCache}),
         maxAge: Infinity,
         // Cached responses are not validated again, so a new version of the app fetches its own.
         buster: config.appVersion,

@@ -1,34 +1,58 @@
+import {canEditProgress} from '@miette/domain';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {persistQueryClientRestore, persistQueryClientSubscribe} from '@tanstack/react-query-persist-client';
 import type {Unsubscribe} from '../adapters/Unsubscribe';
 import type {Services} from './createServices';
 import {createPersistOptions, USER_QUERY} from './queryCache';
 
-async function refreshAccount({account, auth, bookings, bookingStore, downloads}: Services): Promise<void> {
+async function refreshAccount(services: Services): Promise<void> {
+    const {account, adapters, auth, backgroundTasks, bookings, bookingStore, downloads, sync} = services;
     await bookingStore.loadBookings();
     await bookings.refreshBookings();
-    await Promise.all([downloads.updateDownloads(), auth.renewTokenIfDue(), account.syncProfile()]);
+    downloads.updateDownloads();
+    for (const {id} of bookingStore
+        .listBookings()
+        .filter(booking => canEditProgress(booking, adapters.clock.getNow()))) {
+        backgroundTasks.trackTask(sync.fetchProgress(id));
+    }
+    backgroundTasks.trackTask(auth.renewTokenIfDue());
+    backgroundTasks.trackTask(account.syncProfile());
 }
 
 function syncWithServer(services: Services): void {
-    if (services.session.getUserId() !== null) {
+    services.sync.requestSync();
+    if (services.session.state.getState().token !== null) {
         services.backgroundTasks.trackTask(refreshAccount(services));
-        services.sync.requestSync();
     }
 }
 
-function handleUserChange({backgroundTasks, bookingStore, narration, queryClient, sync}: Services): void {
+function handleReconnection(services: Services): void {
+    // The first request on a new connection often fails, and must not inherit the delay that grew while offline.
+    services.downloads.retryTimer.resetBackoff();
+    services.sync.retryTimer.resetBackoff();
+    syncWithServer(services);
+}
+
+async function loadUserData({bookingStore, downloads}: Services): Promise<void> {
+    await bookingStore.loadBookings();
+    await downloads.detectMissingFiles();
+}
+
+function handleUserChange(services: Services): void {
+    const {backgroundTasks, bookingStore, downloads, narration, queryClient} = services;
     bookingStore.unloadBookings();
-    sync.requestSync();
+    downloads.state.setState({}, true);
+    backgroundTasks.trackTask(loadUserData(services));
     backgroundTasks.trackTask(narration.stopNarration());
     backgroundTasks.trackTask(queryClient.resetQueries({queryKey: [USER_QUERY]}));
 }
 
 /** Reads what the first screen needs. It touches neither SQLite nor the network, and never rejects. */
-export async function restoreServices({adapters, queryClient, session, settings}: Services): Promise<void> {
+export async function restoreServices({adapters, queryClient, session, settings, sync}: Services): Promise<void> {
     const restorations = [
         settings.restoreSettings(),
         session.restoreSession(),
+        sync.restoreBackoff(),
         persistQueryClientRestore(createPersistOptions(queryClient, adapters)),
     ];
     await Promise.all(
@@ -38,32 +62,37 @@ export async function restoreServices({adapters, queryClient, session, settings}
 
 /** Connects the restored services to the device's events and to each other. Returns a function that stops them. */
 export function startServices(services: Services): Unsubscribe {
-    const {account, adapters, backgroundTasks, bookingStore, i18n, queryClient, reminders, session, settings, sync} =
-        services;
+    const {account, adapters, backgroundTasks, bookingStore, downloads, i18n, reminders, session, settings} = services;
+    let wasConnected = true;
     const updateReminders = (): void => backgroundTasks.trackTask(reminders.updateReminders());
 
     i18n.on('languageChanged', updateReminders);
     const subscriptions = [
-        persistQueryClientSubscribe(createPersistOptions(queryClient, adapters)),
-        bookingStore.state.subscribe(updateReminders),
+        persistQueryClientSubscribe(createPersistOptions(services.queryClient, adapters)),
+        bookingStore.state.subscribe((_current, previous) => {
+            updateReminders();
+            downloads.handleBookingsChange(previous);
+        }),
         settings.state.subscribe(() => {
             updateReminders();
             backgroundTasks.trackTask(account.syncProfile());
         }),
         session.state.subscribe((current, previous) => {
-            if (current.user?.id !== previous.user?.id) {
+            const hasUserChanged = current.user?.id !== previous.user?.id;
+            if (hasUserChanged) {
                 handleUserChange(services);
             }
-            if (current.token !== previous.token) {
+            // A renewal is no trigger: on a phone whose clock is weeks ahead, every new token is due for renewal.
+            if (hasUserChanged || (current.token === null) !== (previous.token === null)) {
                 syncWithServer(services);
             }
         }),
         adapters.networkStatus.subscribeToConnection(isConnected => {
-            const hasReconnected = isConnected && !onlineManager.isOnline();
             onlineManager.setOnline(isConnected);
-            if (hasReconnected) {
-                syncWithServer(services);
+            if (isConnected && !wasConnected) {
+                handleReconnection(services);
             }
+            wasConnected = isConnected;
         }),
         adapters.appLifecycle.subscribeToForeground(isForeground => {
             focusManager.setFocused(isForeground);
@@ -73,11 +102,13 @@ export function startServices(services: Services): Unsubscribe {
             }
         }),
     ];
+    backgroundTasks.trackTask(loadUserData(services));
     syncWithServer(services);
 
     return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
         i18n.off('languageChanged', updateReminders);
-        sync.cancelRetry();
+        downloads.retryTimer.stopTimer();
+        services.sync.retryTimer.stopTimer();
     };
 }

@@ -26,3 +26,13 @@ export class AppError extends Error {
 export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): boolean {
     return error instanceof AppError && codes.includes(error.code);
 }
+
+/** No response arrived, or it came from a captive portal or a proxy. */
+export function isConnectionError(error: unknown): boolean {
+    return hasErrorCode(error, 'network_unavailable', 'invalid_response');
+}
+
+/** The server refused the request itself, so repeating it gives the same error. */
+export function isRefusal(error: unknown): boolean {
+    return hasErrorCode(error, 'invalid_input', 'not_found', 'payload_too_large');
+}
