@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Path, Svg} from 'react-native-svg';
 import {colors, radii, tones, type Tone} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 
-/** Miette's dotted trail, passing through an icon. */
-export function CrumbTrail({icon, tone = 'error'}: {icon: IconName; tone?: Tone}): ReactElement {
+/** Miette's dotted trail, passing through an icon, or through a spinner without one. */
+export function CrumbTrail({icon, tone = 'error'}: {icon?: IconName; tone?: Tone}): ReactElement {
     const {backgroundColor, color} = tones[tone];
     return (
         <View style={styles.frame} aria-hidden>
@@ -20,7 +20,7 @@ export function CrumbTrail({icon, tone = 'error'}: {icon: IconName; tone?: Tone}
                 />
             </Svg>
             <View style={[styles.disc, {backgroundColor}]}>
-                <Icon name={icon} size={36} color={color} />
+                {icon ? <Icon name={icon} size={36} color={color} /> : <ActivityIndicator size="large" color={color} />}
             </View>
         </View>
     );

@@ -6,7 +6,8 @@ import {CrumbTrail} from './CrumbTrail';
 import type {IconName} from './Icon';
 
 export interface HeroProps {
-    icon: IconName;
+    /** Without one, a spinner is shown. */
+    icon?: IconName;
     tone?: Tone;
     title: string;
     message?: string | null;

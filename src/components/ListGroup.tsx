@@ -1,6 +1,7 @@
 import {Divider, ListItem} from '@rneui/themed';
 import {Children, Fragment, type ReactElement, type ReactNode} from 'react';
-import {Pressable, StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {ActivityIndicator, Pressable, StyleSheet, Switch, View, type AccessibilityProps} from 'react-native';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {cardStyle, colors, MIN_TARGET_SIZE, PRESSED_OPACITY, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -34,6 +35,8 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' 
     /** Replaces the chevron of a row with `onPress`; null shows nothing. */
     trailing?: ReactNode;
     isDestructive?: boolean;
+    /** Shows a spinner and ignores presses. */
+    isBusy?: boolean;
     onPress?(): void;
 }
 
@@ -44,13 +47,16 @@ export function ListRow({
     leading,
     trailing,
     isDestructive,
+    isBusy = false,
     onPress,
     ...accessibilityProps
 }: ListRowProps): ReactElement {
+    const hasLargeText = useHasLargeText();
+    const accessory = trailing === undefined && onPress ? <Icon name="chevron-right" size={24} /> : trailing;
     const row = (
         <ListItem containerStyle={styles.row} pad={0}>
             <View style={styles.rowContent}>
-                {leading ?? (icon && <Icon name={icon} size={24} color={colors.primary} />)}
+                {leading ?? (icon && !hasLargeText && <Icon name={icon} size={24} color={colors.primary} />)}
                 <View style={styles.rowText}>
                     <AppText color={isDestructive ? colors.primary : colors.text}>{title}</AppText>
                     {subtitle ? (
@@ -59,7 +65,7 @@ export function ListRow({
                         </AppText>
                     ) : null}
                 </View>
-                {trailing === undefined && onPress ? <Icon name="chevron-right" size={24} /> : trailing}
+                {isBusy ? <ActivityIndicator color={colors.primary} aria-hidden /> : accessory}
             </View>
         </ListItem>
     );
@@ -70,6 +76,8 @@ export function ListRow({
         <Pressable
             role="button"
             aria-label={subtitle ? `${title}, ${subtitle}` : title}
+            aria-busy={isBusy}
+            disabled={isBusy}
             onPress={() => onPress()}
             style={({pressed}) => pressed && styles.pressed}
             {...accessibilityProps}>
@@ -102,11 +110,39 @@ export function ChoiceRow({role, isChecked, ...rowProps}: ChoiceRowProps): React
     );
 }
 
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+    isChecked: boolean;
+    onChange(isChecked: boolean): void;
+}
+
+/** The whole row is the control, so screen readers skip the switch inside it. */
+export function SwitchRow({isChecked, onChange, ...rowProps}: SwitchRowProps): ReactElement {
+    return (
+        <ListRow
+            role="switch"
+            aria-checked={isChecked}
+            onPress={() => onChange(!isChecked)}
+            trailing={
+                <View aria-hidden style={styles.switch}>
+                    <Switch
+                        value={isChecked}
+                        thumbColor={colors.card}
+                        trackColor={{true: colors.primary, false: colors.secondaryText}}
+                        ios_backgroundColor={colors.secondaryText}
+                    />
+                </View>
+            }
+            {...rowProps}
+        />
+    );
+}
+
 const styles = StyleSheet.create({
     group: {gap: spacing.sm},
     groupTitle: {marginTop: spacing.sm, marginHorizontal: spacing.md},
     row: {minHeight: MIN_TARGET_SIZE + spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
     rowContent: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    switch: {pointerEvents: 'none'},
     rowText: {flex: 1},
     pressed: {opacity: PRESSED_OPACITY},
 });

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorMessage} from '../hooks/useErrorMessage';
 import {radii, spacing, tones, type Tone} from '../styles/theme';
-import {hasErrorCode} from '../utils/AppError';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconText} from './IconText';
@@ -61,7 +60,7 @@ export function ErrorNotice({error, fallbackMessage, action}: ErrorNoticeProps):
     const {t} = useTranslation();
     const message = useErrorMessage(error, fallbackMessage);
     // A cancelled sign-in needs no message, unless the notice holds the only way to retry.
-    const signInMessage = action && hasErrorCode(error, 'sign_in_cancelled') ? t('common.errors.unauthorized') : null;
+    const signInMessage = action && error ? t('common.errors.unauthorized') : null;
     return <AnnouncedNotice tone="error" message={message ?? signInMessage} action={action} />;
 }
 

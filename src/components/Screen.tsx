@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {
     KeyboardAvoidingView,
     Platform,
@@ -17,10 +17,13 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
     children: ReactNode;
     /** The primary action, pinned above the bottom inset and the keyboard. */
     footer?: ReactNode;
+    /** Centres short content vertically. */
+    isCentred?: boolean;
+    scrollRef?: Ref<ScrollView>;
 }
 
 /** The layout of a screen that scrolls and is not a long list. */
-export function Screen({header, children, footer, refreshControl}: ScreenProps): ReactElement {
+export function Screen({header, children, footer, isCentred, scrollRef, refreshControl}: ScreenProps): ReactElement {
     const bottomPadding = {paddingBottom: useSafeAreaInsets().bottom + spacing.md};
     // A screen with a text field reaches the bottom of the window, so the difference in height is all above it.
     const topOffset = useWindowDimensions().height - useSafeAreaFrame().height;
@@ -31,7 +34,11 @@ export function Screen({header, children, footer, refreshControl}: ScreenProps):
             behavior="padding"
             enabled={Platform.OS === 'ios'}
             keyboardVerticalOffset={topOffset}>
-            <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+            <ScrollView
+                ref={scrollRef}
+                contentContainerStyle={isCentred && styles.centred}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}>
                 {header}
                 <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
             </ScrollView>
@@ -42,6 +49,7 @@ export function Screen({header, children, footer, refreshControl}: ScreenProps):
 
 const styles = StyleSheet.create({
     screen: {flex: 1},
+    centred: {flexGrow: 1, justifyContent: 'center'},
     content: {padding: spacing.md, gap: spacing.md},
     footer: {
         padding: spacing.md,

@@ -1,11 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {spacing} from '../styles/theme';
 import {AppText} from './AppText';
 
-export function Section({title, children}: {title: string; children: ReactNode}): ReactElement {
+interface SectionProps extends Pick<ViewProps, 'onLayout'> {
+    title: string;
+    children: ReactNode;
+}
+
+export function Section({title, children, onLayout}: SectionProps): ReactElement {
     return (
-        <View style={styles.section}>
+        <View style={styles.section} onLayout={onLayout}>
             <AppText variant="title" role="heading">
                 {title}
             </AppText>

@@ -4,7 +4,7 @@ import {colors, MAX_FONT_SCALE, MIN_TARGET_SIZE, radii, spacing, textStyles} fro
 import {AppText} from './AppText';
 import {FieldError} from './FieldError';
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
     ref?: Ref<TextInput>;
     label: string;
     hint?: string;

@@ -9,7 +9,7 @@ function hasTranslation(code: string): code is keyof typeof common.errors {
 /** Returns what the user reads for `error`, or null when there is nothing to report. */
 export function useErrorMessage(error: unknown, fallbackMessage?: string): string | null {
     const {t} = useTranslation();
-    if (!error || hasErrorCode(error, 'sign_in_cancelled')) {
+    if (!error || hasErrorCode(error, 'sign_in_cancelled', 'user_changed')) {
         return null;
     }
     if (error instanceof AppError && hasTranslation(error.code)) {

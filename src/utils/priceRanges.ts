@@ -1,4 +1,4 @@
-import {MAX_PARTY_SIZE, type PriceTier} from '@miette/domain';
+import {MAX_PARTY_SIZE, selectPriceTier, type PriceTier} from '@miette/domain';
 
 export interface PriceRange extends PriceTier {
     maxParty: number;
@@ -12,4 +12,12 @@ export function listPriceRanges(priceTiers: PriceTier[]): PriceRange[] {
             ...tier,
             maxParty: index + 1 < tiers.length ? tiers[index + 1].minParty - 1 : MAX_PARTY_SIZE,
         }));
+}
+
+/** Returns the tier of the smallest larger party that pays less for each person. */
+export function findCheaperTier(priceTiers: PriceTier[], partySize: number): PriceTier | undefined {
+    const {pricePerPersonCents} = selectPriceTier(priceTiers, partySize);
+    return listPriceRanges(priceTiers).find(
+        tier => tier.minParty > partySize && tier.pricePerPersonCents < pricePerPersonCents,
+    );
 }

@@ -53,7 +53,7 @@ export const common = {
         allergens_changed: 'This tour’s allergens have changed. Please read them again.',
         already_done: 'You have already done this stop.',
         booking_not_paid: 'This booking is unpaid or was refunded.',
-        booking_not_payable: 'This booking was not paid in time. Please book again.',
+        booking_not_payable: 'This booking can no longer be paid. Please book another day.',
         content_missing: 'Connect once to load this tour',
         date_unavailable: 'This day is no longer available. Please choose another.',
         email_unavailable: 'We can’t send e-mails right now. Please try again in a moment.',

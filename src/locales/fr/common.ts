@@ -55,7 +55,7 @@ export const common: typeof en.common = {
         allergens_changed: 'Les allergènes de cette balade ont changé. Merci de les relire.',
         already_done: 'Vous avez déjà fait cette étape.',
         booking_not_paid: 'Cette réservation n’est pas payée ou a été remboursée.',
-        booking_not_payable: 'Cette réservation n’a pas été payée à temps. Merci de réserver à nouveau.',
+        booking_not_payable: 'Cette réservation ne peut plus être payée. Merci de réserver un autre jour.',
         content_missing: 'Connectez-vous une fois à Internet pour charger cette balade',
         date_unavailable: 'Ce jour n’est plus disponible. Merci d’en choisir un autre.',
         email_unavailable: 'Nous ne pouvons pas envoyer d’e-mail pour le moment. Réessayez dans un instant.',
