@@ -23,8 +23,13 @@ export interface ScreenParams {
     'MyTours/Bookings': NoParams;
     'MyTours/BookingDetail': BookingParams;
     'Tour/Map': BookingParams;
+    'Tour/Stops': BookingParams;
+    /** Always the root of a modal, where iOS has no back gesture to compete with the redeem swipe. */
     'Tour/StopDetail': StopParams;
-    'Tour/Voucher': StopParams;
+    'Tour/Quiz': StopParams;
+    /** `onDone` is called after the voucher has closed. */
+    'Tour/Voucher': StopParams & {isReopened: boolean; onDone(): void};
+    'Tour/Help': BookingParams;
     'Tour/AllergyCard': NoParams;
     'Tour/Complete': BookingParams;
     'Blog/Posts': NoParams;

@@ -1,3 +1,4 @@
+import {canAccessContent} from '@miette/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useStore} from 'zustand';
 import type {LocalBooking} from '../entities/LocalBooking';
@@ -9,12 +10,15 @@ export function useBooking(bookingId: string): LocalBooking | null {
     return useStore(useServices().bookingStore.state, state => state.bookingsById[bookingId] ?? null);
 }
 
-/** Loads the booking's `content` while the phone has none. The result holds only the error and the retry. */
+/** Loads a paid booking's `content` while the phone has none. The result holds only the error and the retry. */
 export function useContentLoader(bookingId: string): UseQueryResult<null> {
     const {downloads, signInPrompt} = useServices();
+    const booking = useBooking(bookingId);
     return useQuery({
         queryKey: [USER_QUERY, 'content', bookingId],
         queryFn: () => signInPrompt.runSignedIn(() => downloads.ensureContent(bookingId)).then(() => null),
-        enabled: useBooking(bookingId)?.content === null,
+        enabled: booking !== null && booking.content === null && canAccessContent(booking),
+        // Returning to the app is not a user's action on this booking, so it must not open sign-in.
+        refetchOnWindowFocus: false,
     });
 }

@@ -2,6 +2,8 @@ import {MS_PER_MINUTE} from '@miette/domain';
 import {useMemo, useSyncExternalStore} from 'react';
 import {useServices} from './useServices';
 
+export const MS_PER_SECOND = 1000;
+
 /** Shorter than a second, so that a clock with seconds skips none. */
 const POLL_INTERVAL_MS = 500;
 

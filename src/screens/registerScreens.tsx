@@ -22,7 +22,10 @@ import {PasskeysScreen} from './Profile/PasskeysScreen';
 import {ProfileScreen} from './Profile/ProfileScreen';
 import {SignInScreen} from './SignIn/SignInScreen';
 import {AllergyCardScreen} from './Tour/AllergyCardScreen';
+import {HelpScreen} from './Tour/HelpScreen';
+import {QuizScreen} from './Tour/QuizScreen';
 import {StopDetailScreen} from './Tour/StopDetailScreen';
+import {StopsScreen} from './Tour/StopsScreen';
 import {TourCompleteScreen} from './Tour/TourCompleteScreen';
 import {TourMapScreen} from './Tour/TourMapScreen';
 import {VoucherScreen} from './Tour/VoucherScreen';
@@ -39,8 +42,11 @@ const SCREEN_LOADERS: {[Id in ScreenId]: () => ComponentType<ScreenParams[Id]>} 
     'MyTours/Bookings': () => MyToursScreen,
     'MyTours/BookingDetail': () => BookingDetailScreen,
     'Tour/Map': () => TourMapScreen,
+    'Tour/Stops': () => StopsScreen,
     'Tour/StopDetail': () => StopDetailScreen,
+    'Tour/Quiz': () => QuizScreen,
     'Tour/Voucher': () => VoucherScreen,
+    'Tour/Help': () => HelpScreen,
     'Tour/AllergyCard': () => AllergyCardScreen,
     'Tour/Complete': () => TourCompleteScreen,
     'Blog/Posts': () => BlogScreen,

@@ -1,7 +1,7 @@
 import type {Coordinates} from '@miette/domain';
 import {createStore} from 'zustand/vanilla';
 import type {AppLifecycle} from '../adapters/AppLifecycle';
-import type {LocationProvider, LocationUpdate} from '../adapters/LocationProvider';
+import type {LocationProvider} from '../adapters/LocationProvider';
 import type {PositionSource} from '../adapters/MapView';
 import type {Unsubscribe} from '../adapters/Unsubscribe';
 
@@ -16,30 +16,35 @@ export class LocationService {
         subscribe: this.state.subscribe,
         getPosition: () => this.state.getState().position,
     };
+    private permissionRequest: Promise<void> | null = null;
 
     constructor(
         private readonly appLifecycle: AppLifecycle,
         private readonly provider: LocationProvider,
     ) {}
 
-    /** Watches only in the foreground. Watching again on return also detects a permission granted in Settings. */
+    /** Android would otherwise repeat a denied prompt on each return to the map. */
+    requestPermissionOnce(): Promise<void> {
+        return (this.permissionRequest ??= this.provider.requestPermission());
+    }
+
+    /** The position is cleared whenever the watch pauses or ends, because the customer keeps walking. */
     watchPosition(): Unsubscribe {
-        const startWatch = (): Unsubscribe => this.provider.watchPosition(update => this.applyUpdate(update));
-        let stopWatch: Unsubscribe | null = startWatch();
+        const stopWatch = this.provider.watchPosition(update =>
+            this.state.setState({
+                isDenied: update.status === 'denied',
+                position: update.status === 'located' ? update.position : null,
+            }),
+        );
         const unsubscribeFromForeground = this.appLifecycle.subscribeToForeground(isForeground => {
-            stopWatch?.();
-            stopWatch = isForeground ? startWatch() : null;
+            if (!isForeground) {
+                this.state.setState({position: null});
+            }
         });
         return () => {
             unsubscribeFromForeground();
-            stopWatch?.();
+            stopWatch();
+            this.state.setState({position: null});
         };
-    }
-
-    private applyUpdate(update: LocationUpdate): void {
-        this.state.setState({
-            isDenied: update.status === 'denied',
-            position: update.status === 'located' ? update.position : null,
-        });
     }
 }

@@ -2,13 +2,17 @@ import {createStore} from 'zustand/vanilla';
 import type {AudioPlayer, AudioTrack, PlaybackProgress, PlaybackStatus} from '../adapters/AudioPlayer';
 
 export interface Narration extends AudioTrack {
-    bookingId: string;
-    stopId: string;
+    /** The stop's `audioUrl`. It identifies the narration, since `url` changes when the download finishes. */
+    mediaUrl: string;
 }
 
 export interface NarrationState extends PlaybackProgress {
     narration: Narration | null;
     status: PlaybackStatus;
+}
+
+export function isPlaybackActive(status: PlaybackStatus): boolean {
+    return status === 'playing' || status === 'loading';
 }
 
 /** The stop audio that is playing. It outlives the screen that started it. */
@@ -35,7 +39,7 @@ export class NarrationService {
 
     async togglePlayback(): Promise<void> {
         const {narration, status} = this.state.getState();
-        if (status === 'playing' || status === 'loading') {
+        if (isPlaybackActive(status)) {
             await this.player.pausePlayback();
         } else if (status === 'paused') {
             await this.player.resumePlayback();
@@ -47,6 +51,12 @@ export class NarrationService {
     async skipSeconds(offsetSec: number): Promise<void> {
         const {positionSec, durationSec} = this.state.getState();
         await this.player.seekToPosition(Math.min(Math.max(positionSec + offsetSec, 0), durationSec));
+    }
+
+    clearFailure(): void {
+        if (this.state.getState().status === 'failed') {
+            this.state.setState(this.state.getInitialState());
+        }
     }
 
     async stopNarration(): Promise<void> {

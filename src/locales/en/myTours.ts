@@ -1,4 +1,27 @@
 export const myTours = {
+    sections: {current: 'Current', upcoming: 'Upcoming', past: 'Past'},
+    signedOut: {
+        title: 'Your tours live here',
+        message: 'Sign in to find your bookings, download them and set off.',
+    },
+    empty: {
+        title: 'No tours yet',
+        message: 'Pick a neighbourhood and a day. Every tasting is included.',
+        action: 'Explore tours',
+    },
+    statuses: {
+        pending_payment: 'Payment pending',
+        confirmed: 'Confirmed',
+        started: 'In progress',
+        completed: 'Completed',
+        expired: 'Expired',
+        cancelled: 'Cancelled',
+    },
+    sync: {
+        local: 'Saved on this phone',
+        synced: 'Progress synced',
+        signInRequired: 'Sign in again to sync. Your downloaded tours still work.',
+    },
     download: {
         start: 'Download for offline',
         retry: 'Retry download',
@@ -8,5 +31,39 @@ export const myTours = {
         contents: 'Map, stops, photos and audio',
         contentsWithSize: 'Map, stops, photos and audio · {{size}}',
         progress: '{{downloaded}} of {{total}}',
+    },
+    unavailable: {
+        title: 'You’re signed out',
+        message: 'Sign in with the account that made this booking to open it again.',
+    },
+    detail: {
+        title: 'Your booking',
+        reference: 'Reference',
+        amountPaid: 'Amount paid',
+        price: 'Price',
+        refunded: 'Refunded',
+        addresses: 'Your addresses',
+        help: 'Need a hand?',
+        start: 'Start',
+        resume: 'Resume tour',
+        viewMap: 'View map',
+        completePayment: 'Complete payment',
+        startsOnDate: 'Starts on {{date}} from {{time}}, {{city}} time',
+        startsToday: 'Starts today from {{time}}, {{city}} time',
+        payBefore: 'Pay before {{time}}, {{city}} time, to keep this booking.',
+        cancelledUnpaid: 'This booking was not paid in time, and you were not charged.',
+        cancelledRefunded: 'This booking was cancelled and refunded.',
+        littleTimeLeft: 'This tour takes about {{duration}} and closes at {{time}}. You may not reach every stop.',
+        allergensAdded: 'Allergens added since you booked: {{allergens}}. Contact us if this is a problem.',
+        earlyClosing: {
+            closes_early: '{{name}} closes early, at {{closeTime}}.',
+            already_closed: '{{name}} has already closed, at {{closeTime}}.',
+            closed_all_day: '{{name}} is closed on the day of your tour. Please contact us.',
+        },
+    },
+    support: {
+        call: 'Call Miette',
+        contact: 'Contact us',
+        contactHint: 'About booking {{reference}}',
     },
 };

@@ -1,7 +1,115 @@
+import {canAccessContent, getBookingStatus, type BookingStatus} from '@miette/domain';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {LoadingState} from '../../components/StateViews';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BookingGate} from '../../components/BookingGate';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DownloadStatus} from '../../components/DownloadStatus';
+import {IconText} from '../../components/IconText';
+import {OwnReviewCard} from '../../components/OwnReviewCard';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SummaryRow} from '../../components/SummaryRow';
+import {SupportRows} from '../../components/SupportRows';
+import {SignInBanner} from '../../components/SyncStatus';
 import type {ScreenParams} from '../../definitions/screens';
+import type {LocalBooking} from '../../entities/LocalBooking';
+import {useFormatters, useLocale} from '../../hooks/useLocale';
+import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
+import {useNow} from '../../hooks/useNow';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {useServices} from '../../hooks/useServices';
+import {USER_QUERY} from '../../services/queryCache';
+import {spacing} from '../../styles/theme';
+import {canWriteReview} from '../../utils/canWriteReview';
+import {BookingAction, hasBookingAction} from './BookingAction';
+import {BookingAddresses} from '../../components/BookingAddresses';
+import {BookingCover} from './BookingCover';
+import {BookingNotices} from './BookingNotices';
+import {BookingStatusBadge} from './BookingStatusBadge';
 
-export function BookingDetailScreen(_params: ScreenParams['MyTours/BookingDetail']): ReactElement {
-    return <LoadingState />;
+function BookingHeading({booking, status}: {booking: LocalBooking; status: BookingStatus}): ReactElement {
+    const {t} = useTranslation();
+    const locale = useLocale();
+    const {formatLongDate} = useFormatters();
+    const {openTime, closeTime, city, title} = booking.tour;
+    return (
+        <View style={styles.heading}>
+            <BookingStatusBadge status={status} />
+            <AppText variant="display" role="heading">
+                {title[locale]}
+            </AppText>
+            <IconText icon="calendar-outline">{formatLongDate(booking.date)}</IconText>
+            <IconText icon="clock-outline">{t('common.openingWindow', {openTime, closeTime, city})}</IconText>
+            <IconText icon="account-multiple-outline">{t('common.people', {count: booking.partySize})}</IconText>
+        </View>
+    );
 }
+
+function BookingReceipt({booking}: {booking: LocalBooking}): ReactElement {
+    const {t} = useTranslation();
+    const {formatPrice} = useFormatters();
+    return (
+        <Card>
+            <SummaryRow label={t('myTours.detail.reference')} value={booking.bookingReference} />
+            <SummaryRow
+                label={t(booking.paidAt === null ? 'myTours.detail.price' : 'myTours.detail.amountPaid')}
+                value={formatPrice(booking.totalCents)}
+            />
+            {booking.refundedCents > 0 && (
+                <SummaryRow label={t('myTours.detail.refunded')} value={formatPrice(booking.refundedCents)} />
+            )}
+        </Card>
+    );
+}
+
+function BookingDetail({booking}: {booking: LocalBooking}): ReactElement {
+    const {t} = useTranslation();
+    const now = useNow();
+    const {pushScreen} = useNavigation();
+    const {bookings} = useServices();
+    // The screen shows the stored booking, so a failed refresh needs no error state.
+    const refresh = useQuery({
+        queryKey: [USER_QUERY, 'bookingRefresh', booking.id],
+        queryFn: () => bookings.fetchBooking(booking.id).then(() => null),
+    });
+    const status = getBookingStatus(booking, now);
+    return (
+        <Screen
+            header={<BookingCover booking={booking} style={styles.cover} />}
+            footer={hasBookingAction(booking, status) && <BookingAction booking={booking} now={now} />}
+            refreshControl={useRefreshControl(refresh.refetch)}>
+            <BookingNotices booking={booking} now={now} />
+            <BookingHeading booking={booking} status={status} />
+            <SignInBanner />
+            {(status === 'confirmed' || status === 'started') && <DownloadStatus booking={booking} />}
+            {canWriteReview(booking) && (
+                <Button
+                    variant="outline"
+                    icon="star-outline"
+                    label={t('tour.review.write')}
+                    onPress={() => pushScreen('Tour/Complete', {bookingId: booking.id})}
+                />
+            )}
+            <BookingReceipt booking={booking} />
+            <OwnReviewCard booking={booking} />
+            {canAccessContent(booking) && <BookingAddresses booking={booking} />}
+            <Section title={t('myTours.detail.help')}>
+                <SupportRows booking={booking} />
+            </Section>
+        </Screen>
+    );
+}
+
+export function BookingDetailScreen({bookingId}: ScreenParams['MyTours/BookingDetail']): ReactElement {
+    useScreenTitle(useTranslation().t('myTours.detail.title'));
+    return <BookingGate bookingId={bookingId}>{booking => <BookingDetail booking={booking} />}</BookingGate>;
+}
+
+const styles = StyleSheet.create({
+    cover: {aspectRatio: 2},
+    heading: {gap: spacing.sm},
+});

@@ -1,7 +1,121 @@
-import type {ReactElement} from 'react';
-import {LoadingState} from '../../components/StateViews';
-import type {ScreenParams} from '../../definitions/screens';
+import {groupBookings, type BookingSection} from '@miette/domain';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {AppText} from '../../components/AppText';
+import {CardList} from '../../components/CardList';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {InlineQueryState, SkeletonCards} from '../../components/QueryStates';
+import {EmptyState, ErrorState} from '../../components/StateViews';
+import {SignInBanner} from '../../components/SyncStatus';
+import type {LocalBooking} from '../../entities/LocalBooking';
+import {useScreenTitle} from '../../hooks/useNavigation';
+import {useNow} from '../../hooks/useNow';
+import {useServices} from '../../hooks/useServices';
+import {useSignInAction} from '../../hooks/useSignInAction';
+import {useUser} from '../../hooks/useUser';
+import {USER_QUERY} from '../../services/queryCache';
+import {hasErrorCode} from '../../utils/AppError';
+import {BookingCard} from './BookingCard';
+import {useBookingPages} from './useBookingPages';
 
-export function MyToursScreen(_params: ScreenParams['MyTours/Bookings']): ReactElement {
-    return <LoadingState />;
+const INITIAL_ROW_COUNT = 9;
+
+/** A row without a `booking` is its section's heading. */
+interface ListRow {
+    id: string;
+    section: BookingSection;
+    booking?: LocalBooking;
+}
+
+function createRows(bookings: LocalBooking[], now: Date): ListRow[] {
+    return groupBookings(bookings, now).flatMap(({section, bookings: members}) => [
+        {id: section, section},
+        ...members.map(booking => ({id: booking.id, section, booking})),
+    ]);
+}
+
+function SignedOutState(): ReactElement {
+    const {t} = useTranslation();
+    return (
+        <EmptyState
+            icon="map-marker-path"
+            title={t('myTours.signedOut.title')}
+            message={t('myTours.signedOut.message')}
+            action={useSignInAction()}
+        />
+    );
+}
+
+function BookingList(): ReactElement {
+    const {t} = useTranslation();
+    const now = useNow();
+    const {adapters, bookingStore} = useServices();
+    const bookingsById = useStore(bookingStore.state, state => state.bookingsById);
+    const rows = useMemo(() => createRows(Object.values(bookingsById), now), [bookingsById, now]);
+    const pages = useBookingPages(rows.length);
+    const isUnauthorized = hasErrorCode(pages.error, 'unauthorized');
+
+    function renderRow({section, booking}: ListRow): ReactElement {
+        return booking ? (
+            <BookingCard booking={booking} now={now} isFeatured={section === 'current'} />
+        ) : (
+            <AppText variant="title" role="heading">
+                {t(`myTours.sections.${section}`)}
+            </AppText>
+        );
+    }
+
+    if (rows.length === 0 && pages.isPending) {
+        return <SkeletonCards />;
+    }
+    if (rows.length === 0 && pages.error) {
+        return isUnauthorized ? <SignedOutState /> : <ErrorState error={pages.error} onRetry={pages.refreshPages} />;
+    }
+    return (
+        <CardList
+            items={rows}
+            renderCard={renderRow}
+            initialCardCount={INITIAL_ROW_COUNT}
+            header={
+                <>
+                    <OfflineBanner hasRefreshFailed={pages.error !== null && !isUnauthorized} />
+                    <SignInBanner refreshError={pages.error} />
+                </>
+            }
+            footer={
+                pages.isFetchingNextPage ? <InlineQueryState error={null} onRetry={pages.refreshPages} /> : undefined
+            }
+            emptyState={
+                <EmptyState
+                    icon="food-croissant"
+                    title={t('myTours.empty.title')}
+                    message={t('myTours.empty.message')}
+                    action={{label: t('myTours.empty.action'), onPress: () => adapters.navigator.selectTab('explore')}}
+                />
+            }
+            onRefresh={pages.refreshPages}
+            onEndReached={pages.handleEndReached}
+        />
+    );
+}
+
+/** Reads SQLite first, so that the list never waits for the network. */
+function StoredBookings(): ReactElement {
+    const {bookingStore} = useServices();
+    const isLoaded = useStore(bookingStore.state, state => state.isLoaded);
+    const loader = useQuery({
+        queryKey: [USER_QUERY, 'storedBookings'],
+        queryFn: () => bookingStore.loadBookings().then(() => null),
+    });
+    if (isLoaded) {
+        return <BookingList />;
+    }
+    return loader.error ? <ErrorState error={loader.error} onRetry={loader.refetch} /> : <SkeletonCards />;
+}
+
+export function MyToursScreen(): ReactElement {
+    useScreenTitle(useTranslation().t('common.tabs.myTours'));
+    return useUser() ? <StoredBookings /> : <SignedOutState />;
 }

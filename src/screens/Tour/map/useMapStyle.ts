@@ -1,0 +1,45 @@
+import {mapStyleSchema} from '@miette/domain';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import type {LocalBooking} from '../../../entities/LocalBooking';
+import {useServices} from '../../../hooks/useServices';
+import {colors} from '../../../styles/theme';
+
+interface LoadedMapStyle {
+    styleJson: string;
+    /** Empty for the plain style. */
+    attribution: string;
+}
+
+const PLAIN_STYLE: LoadedMapStyle = {
+    styleJson: JSON.stringify({
+        version: 8,
+        sources: {},
+        layers: [{id: 'background', type: 'background', paint: {'background-color': colors.background}}],
+    }),
+    attribution: '',
+};
+
+/** MapLibre allows HTML in an attribution, and the screen shows it as text. */
+function readAttribution(styleJson: string): string {
+    const sources = Object.values(mapStyleSchema.parse(JSON.parse(styleJson)).sources);
+    const attributions = new Set(sources.flatMap(source => source.attribution ?? []));
+    return [...attributions]
+        .join(' · ')
+        .replace(/<[^>]*>/g, '')
+        .replace(/&copy;/g, '©');
+}
+
+/** Returns a plain background until the city's style has loaded, and also when it cannot be loaded. */
+export function useMapStyle(booking: LocalBooking): LoadedMapStyle {
+    const {tourFiles} = useServices();
+    const {data} = useQuery({
+        queryKey: ['mapStyle', booking.content?.map?.version, booking.fileState],
+        queryFn: async (): Promise<LoadedMapStyle> => {
+            const styleJson = await tourFiles.readMapStyle(booking);
+            return styleJson === null ? PLAIN_STYLE : {styleJson, attribution: readAttribution(styleJson)};
+        },
+        placeholderData: keepPreviousData,
+        staleTime: Infinity,
+    });
+    return data ?? PLAIN_STYLE;
+}

@@ -1,0 +1,103 @@
+import {getStopOpeningState, isShopClosed, type RedemptionMethod} from '@miette/domain';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {AnnouncedNotice, ErrorNotice} from '../../../components/Notice';
+import {useServices} from '../../../hooks/useServices';
+import {colors} from '../../../styles/theme';
+import type {StopProps} from '../TourGate';
+import {SwipeControl} from './SwipeControl';
+import {useStickerScan, type StickerScanner} from './useStickerScan';
+
+function StickerButton({availability, isScanning, startScan}: StickerScanner): ReactElement | null {
+    const {t} = useTranslation();
+    const {adapters, backgroundTasks} = useServices();
+    const openNfcSettings = (): void => backgroundTasks.trackTask(adapters.nfcReader.openSettings());
+    const cancelScan = (): void => backgroundTasks.trackTask(adapters.nfcReader.cancelScan());
+    if (isScanning) {
+        return <Button variant="outline" label={t('tour.redeem.cancelScan')} onPress={cancelScan} />;
+    }
+    switch (availability) {
+        case 'available':
+            return <Button variant="outline" icon="nfc-tap" label={t('tour.redeem.tapSticker')} onPress={startScan} />;
+        case 'disabled':
+            return (
+                <Button variant="outline" icon="nfc-tap" label={t('tour.redeem.enableNfc')} onPress={openNfcSettings} />
+            );
+        case 'unsupported':
+            return null;
+    }
+}
+
+function ScanMessage({isScanning, scanError}: StickerScanner): ReactElement {
+    const {t} = useTranslation();
+    const errorMessage = scanError && t(`tour.redeem.scanErrors.${scanError}`);
+    const message = isScanning ? t('tour.redeem.scanPrompt') : errorMessage;
+    if (message) {
+        return (
+            <AnnouncedNotice
+                tone={isScanning ? 'warning' : 'error'}
+                icon={isScanning ? 'nfc-tap' : undefined}
+                message={message}
+            />
+        );
+    }
+    return (
+        <AppText variant="caption" color={colors.secondaryText} style={styles.instructions}>
+            {t('tour.redeem.instructions')}
+        </AppText>
+    );
+}
+
+/** Calls `onRedeemed` after the redemption has committed. */
+export function RedeemControls({booking, content, stop, onRedeemed}: StopProps & {onRedeemed(): void}): ReactElement {
+    const {t} = useTranslation();
+    const {adapters, backgroundTasks, progress} = useServices();
+    const redemption = useMutation({
+        mutationFn: (method: RedemptionMethod) => progress.redeemTasting(booking.id, stop.id, method),
+        onSuccess: () => onRedeemed(),
+    });
+    const scanner = useStickerScan(content.stops, stop.id, () => redemption.mutate('nfc'));
+
+    async function confirmRedemption(message: string): Promise<void> {
+        const isConfirmed = await adapters.dialogs.confirmAction({
+            title: t('tour.redeem.confirmTitle'),
+            message,
+            confirmLabel: t('tour.redeem.confirm'),
+            cancelLabel: t('common.cancel'),
+        });
+        if (isConfirmed) {
+            redemption.mutate('swipe');
+        }
+    }
+
+    // A tasting redeemed at a closed door would be lost, but the listed hours may also be wrong.
+    function handleSwipe(): void {
+        if (isShopClosed(getStopOpeningState(stop, booking.tour.timezone, adapters.clock.getNow()))) {
+            backgroundTasks.trackTask(confirmRedemption(t('tour.redeem.confirmClosedShop')));
+        } else {
+            redemption.mutate('swipe');
+        }
+    }
+
+    return (
+        <>
+            {redemption.error ? <ErrorNotice error={redemption.error} /> : <ScanMessage {...scanner} />}
+            <StickerButton {...scanner} />
+            <SwipeControl
+                label={t('tour.redeem.swipe')}
+                actionLabel={t('tour.redeem.confirm')}
+                isDisabled={redemption.isPending}
+                onSwipe={handleSwipe}
+                onActivate={() => backgroundTasks.trackTask(confirmRedemption(t('tour.redeem.confirmMessage')))}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    instructions: {textAlign: 'center'},
+});

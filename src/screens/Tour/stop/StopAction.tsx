@@ -1,0 +1,82 @@
+import {canEditProgress, canReopenVoucher, findStopProgress} from '@miette/domain';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {IconText} from '../../../components/IconText';
+import {ErrorNotice} from '../../../components/Notice';
+import {SyncStatus} from '../../../components/SyncStatus';
+import {useNavigation} from '../../../hooks/useNavigation';
+import {MS_PER_SECOND, useNow} from '../../../hooks/useNow';
+import {useServices} from '../../../hooks/useServices';
+import {colors} from '../../../styles/theme';
+import {formatStopResult} from '../formatStopResult';
+import type {StopProps} from '../TourGate';
+import {RedeemControls} from './RedeemControls';
+
+function ReopenVoucherButton({redeemedAt, onPress}: {redeemedAt: string; onPress(): void}): ReactElement | null {
+    const {t} = useTranslation();
+    if (!canReopenVoucher(redeemedAt, useNow(MS_PER_SECOND))) {
+        return null;
+    }
+    return <Button variant="outline" label={t('tour.redeem.showAgain')} onPress={onPress} />;
+}
+
+function MarkVisitedButton({booking, stop}: StopProps): ReactElement {
+    const {t} = useTranslation();
+    const {dismissModal} = useNavigation();
+    const {progress} = useServices();
+    const visit = useMutation({mutationFn: () => progress.markVisited(booking.id, stop.id), onSuccess: dismissModal});
+    return (
+        <>
+            <ErrorNotice error={visit.error} />
+            <Button
+                icon="check"
+                label={t('tour.stop.markVisited')}
+                isLoading={visit.isPending}
+                onPress={visit.mutate}
+            />
+        </>
+    );
+}
+
+/** The footer of Stop Detail: the stop's result once it is done, and otherwise the action that completes it. */
+export function StopAction(stopProps: StopProps): ReactElement {
+    const {booking, stop} = stopProps;
+    const {t} = useTranslation();
+    const now = useNow();
+    const {dismissModal, pushScreen, showModal} = useNavigation();
+    const params = {bookingId: booking.id, stopId: stop.id};
+    const row = findStopProgress(booking.progress, stop.id);
+    const showVoucher = (options: {isReopened: boolean}): Promise<void> =>
+        showModal('Tour/Voucher', {...params, ...options, onDone: dismissModal}, {isFullScreen: true});
+
+    if (row) {
+        return (
+            <>
+                <IconText icon="check-circle" variant="strong" color={colors.valid}>
+                    {formatStopResult(t, stop, row, booking.tour.timezone)}
+                </IconText>
+                <SyncStatus syncState={row.syncState} />
+                {row.redeemedAt !== null && (
+                    <ReopenVoucherButton redeemedAt={row.redeemedAt} onPress={() => showVoucher({isReopened: true})} />
+                )}
+            </>
+        );
+    }
+    if (!canEditProgress(booking, now)) {
+        return (
+            <IconText icon="lock-outline" color={colors.secondaryText}>
+                {t('tour.stop.readOnly')}
+            </IconText>
+        );
+    }
+    switch (stop.type) {
+        case 'food':
+            return <RedeemControls {...stopProps} onRedeemed={() => showVoucher({isReopened: false})} />;
+        case 'heritage':
+            return <MarkVisitedButton {...stopProps} />;
+        case 'quiz':
+            return <Button label={t('tour.quiz.start')} onPress={() => pushScreen('Tour/Quiz', params)} />;
+    }
+}

@@ -1,0 +1,76 @@
+import {
+    getLocalDate,
+    listRangesOnDate,
+    listRangesOnWeekday,
+    type OpeningRange,
+    type OpeningSchedule,
+} from '@miette/domain';
+import {Divider} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {Section} from '../../../components/Section';
+import {useFormatters} from '../../../hooks/useLocale';
+import {spacing} from '../../../styles/theme';
+
+const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+interface HoursRowProps {
+    label: string;
+    ranges: OpeningRange[];
+    isToday?: boolean;
+}
+
+function HoursRow({label, ranges, isToday}: HoursRowProps): ReactElement {
+    const {t} = useTranslation();
+    const variant = isToday ? 'strong' : 'body';
+    const lines = ranges.length > 0 ? ranges.map(({open, close}) => `${open}–${close}`) : [t('tour.hours.closed')];
+    return (
+        <View accessible aria-label={[label, ...lines].join(', ')} style={styles.row}>
+            <AppText variant={variant} style={!isToday && styles.weekday}>
+                {label}
+            </AppText>
+            <AppText variant={variant} style={styles.ranges}>
+                {lines.join('\n')}
+            </AppText>
+        </View>
+    );
+}
+
+interface WeeklyHoursProps {
+    schedule: OpeningSchedule;
+    timezone: string;
+    now: Date;
+}
+
+export function WeeklyHours({schedule, timezone, now}: WeeklyHoursProps): ReactElement {
+    const {t} = useTranslation();
+    const {formatWeekday} = useFormatters();
+    return (
+        <Section title={t('tour.hours.title')}>
+            <Card>
+                <HoursRow
+                    isToday
+                    label={t('tour.hours.today')}
+                    ranges={listRangesOnDate(schedule, getLocalDate(now, timezone))}
+                />
+                <Divider />
+                {DAYS_FROM_MONDAY.map(day => (
+                    <HoursRow
+                        key={day}
+                        label={formatWeekday(day)}
+                        ranges={listRangesOnWeekday(schedule.weeklyHours, day)}
+                    />
+                ))}
+            </Card>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+    weekday: {textTransform: 'capitalize'},
+    ranges: {flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums']},
+});
