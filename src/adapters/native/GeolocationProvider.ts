@@ -3,6 +3,7 @@ import {Linking, PermissionsAndroid, Platform} from 'react-native';
 import type {AppLifecycle} from '../AppLifecycle';
 import type {LocationProvider, LocationUpdate} from '../LocationProvider';
 import type {Unsubscribe} from '../Unsubscribe';
+import {permissionMutex} from './permissionMutex';
 
 const WATCH_OPTIONS = {enableHighAccuracy: true, distanceFilter: 3};
 
@@ -30,7 +31,9 @@ export class GeolocationProvider implements LocationProvider {
     async requestPermission(): Promise<void> {
         if (Platform.OS === 'android') {
             const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} = PermissionsAndroid.PERMISSIONS;
-            await PermissionsAndroid.requestMultiple([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION]);
+            await permissionMutex.runExclusive(() =>
+                PermissionsAndroid.requestMultiple([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION]),
+            );
         } else {
             // Not awaited: iOS calls neither callback when the user has already answered the prompt.
             Geolocation.requestAuthorization(undefined, this.reportError);

@@ -9,6 +9,7 @@ import notifee, {
 import {Linking, Platform} from 'react-native';
 import {colors} from '../../styles/theme';
 import type {NotificationScheduler} from '../NotificationScheduler';
+import {permissionMutex} from './permissionMutex';
 
 const CHANNEL_ID = 'reminders';
 /** Notifee throws for a timestamp that is not in the future, and iOS triggers have a resolution of one second. */
@@ -27,7 +28,9 @@ async function createTrigger(delayMs: number): Promise<TimestampTrigger> {
 
 export const notificationScheduler: NotificationScheduler = {
     async requestPermission() {
-        const {authorizationStatus} = await notifee.requestPermission({badge: false, carPlay: false});
+        const {authorizationStatus} = await permissionMutex.runExclusive(() =>
+            notifee.requestPermission({badge: false, carPlay: false}),
+        );
         return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
     },
 
