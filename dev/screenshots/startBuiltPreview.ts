@@ -1,0 +1,36 @@
+import {join} from 'node:path';
+import {build, preview, type InlineConfig} from 'vite';
+import type {CleanupStack} from '../CleanupStack';
+import {createPreviewConfig} from '../preview/server/createPreviewConfig';
+import {startDevServer, type DevServer} from '../server';
+import {DEFAULT_TEST_NOW} from '../testing/createTemporaryApi';
+import {createTemporaryStorage} from '../testing/createTemporaryStorage';
+
+export interface BuiltPreview {
+    server: DevServer;
+    phoneUrl: string;
+}
+
+/** Starts a seeded server on free ports. Every scenario loads the app anew, so it is bundled first. */
+export async function startBuiltPreview(cleanups: CleanupStack): Promise<BuiltPreview> {
+    const storage = await createTemporaryStorage(cleanups);
+    const server = await startDevServer({
+        ...storage,
+        host: '127.0.0.1',
+        apiPort: 0,
+        inboxPort: 0,
+        now: DEFAULT_TEST_NOW,
+    });
+    cleanups.addCleanup(server.stopServer);
+
+    const config: InlineConfig = {
+        ...createPreviewConfig({apiUrl: server.apiUrl}),
+        logLevel: 'error',
+        build: {outDir: join(storage.dataDirectory, 'preview')},
+        preview: {host: '127.0.0.1', port: 0},
+    };
+    await build(config);
+    const previewServer = await preview(config);
+    cleanups.addCleanup(() => previewServer.close());
+    return {server, phoneUrl: `${previewServer.resolvedUrls!.local[0]}phone.html`};
+}
