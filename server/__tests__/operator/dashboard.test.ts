@@ -1,0 +1,95 @@
+import {createProgress} from '../support/builders';
+import {setUpOperatorTest} from './operatorSupport';
+
+const {server, clients} = setUpOperatorTest();
+
+const getDashboard = async () => (await clients.operator.get('/operator/dashboard')).body;
+const listAlerts = async resource => (await clients.operator.get(`/operator/${resource}`)).body.items;
+
+async function createAnomaly() {
+    const booking = await clients.customer.createPaidBooking();
+    await server.refundBooking(booking.id);
+    await server.runJob('submitPendingRefunds');
+    await clients.customer.syncProgress(booking.id, [createProgress(server.tour.stops[1])]);
+    return {bookingReference: booking.bookingReference, anomalyReason: 'booking_refunded', portionCount: 2};
+}
+
+async function createFailedRefund() {
+    const booking = await clients.customer.createPaidBooking();
+    server.stripeFake.account.refundOutcome = 'refused';
+    await server.refundBooking(booking.id);
+    await server.runJob('submitPendingRefunds');
+    return {bookingReference: booking.bookingReference, amountCents: 7000, status: 'failed'};
+}
+
+async function createFailedEmail() {
+    const recipient = clients.customer.user.email;
+    await clients.customer.createPaidBooking();
+    await server.queryRows("UPDATE outbox_emails SET status = 'failed', attemptCount = 30 WHERE recipient = ?", [
+        recipient,
+    ]);
+    return {recipient};
+}
+
+describe('GET /operator/dashboard', () => {
+    it("counts today's paid bookings and their headcount, by the date in Paris", async () => {
+        const date = '2027-08-02';
+        await clients.customer.createPaidBooking({date});
+        await clients.customer.createPaidBooking({date, partySize: 3, expectedTotalCents: 10_500});
+        await server.refundBooking((await clients.customer.createPaidBooking({date})).id);
+        await clients.customer.createPendingBooking({date});
+        server.setClock('2027-08-01T22:30:00.000Z');
+
+        expect(await getDashboard()).toMatchObject({today: date, todayTours: [{bookingCount: 2, headcount: 5}]});
+    });
+
+    it('charts every day from two weeks back to two weeks ahead', async () => {
+        await clients.customer.createPaidBooking({date: '2027-06-28'});
+
+        const {bookingsPerDay} = await getDashboard();
+
+        expect(bookingsPerDay).toHaveLength(29);
+        expect(bookingsPerDay[0]).toEqual({date: '2027-05-31', bookingCount: 0, headcount: 0});
+        expect(bookingsPerDay[28]).toEqual({date: '2027-06-28', bookingCount: 1, headcount: 2});
+    });
+
+    it('stops counting a backlog at 100', async () => {
+        for (let index = 0; index < 101; index++) {
+            await (await server.signInCustomer()).post('/contact', {subject: 'Question', body: 'Hello'});
+        }
+
+        expect((await getDashboard()).taskCounts.openMessages).toBe(100);
+    });
+});
+
+describe.each([
+    ['anomalies', 'anomalies', createAnomaly],
+    ['failed-refunds', 'failedRefunds', createFailedRefund],
+    ['failed-emails', 'failedEmails', createFailedEmail],
+])('/operator/%s', (resource, taskName, createAlert) => {
+    it('lists the newest alert first', async () => {
+        const expectedAlert = await createAlert();
+
+        expect((await listAlerts(resource))[0]).toMatchObject(expectedAlert);
+    });
+
+    it('removes a resolved alert from the dashboard', async () => {
+        await createAlert();
+        const alerts = await listAlerts(resource);
+
+        await clients.operator.post(`/operator/${resource}/${alerts[0].id}/resolution`);
+
+        expect((await getDashboard()).taskCounts[taskName]).toBe(alerts.length - 1);
+    });
+});
+
+describe('POST /operator/failed-emails/:id/retry', () => {
+    it('sends the e-mail', async () => {
+        const {recipient} = await createFailedEmail();
+        const [email] = await listAlerts('failed-emails');
+
+        await clients.operator.post(`/operator/failed-emails/${email.id}/retry`);
+
+        expect(await server.listEmails(recipient)).toHaveLength(1);
+    });
+});
