@@ -1,4 +1,5 @@
 import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {Navigation} from 'react-native-navigation';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -63,14 +64,22 @@ export function findText(text: string | RegExp) {
     return waitFor(() => getVisibleScreen().getByText(text));
 }
 
+export function findLabel(label: string | RegExp) {
+    return waitFor(() => getVisibleScreen().getByLabelText(label));
+}
+
 export function findRole(role: string, name: string | RegExp) {
     return waitFor(() => getVisibleScreen().getByRole(role, {name}));
+}
+
+export function pressElement(element: Parameters<typeof fireEvent.press>[0]) {
+    return act(async () => fireEvent.press(element));
 }
 
 /** Waits until the control is shown and enabled. */
 export async function pressControl(role: string, name: string | RegExp) {
     const control = await waitFor(() => getVisibleScreen().getByRole(role, {name, disabled: false, busy: false}));
-    await act(async () => fireEvent.press(control));
+    await pressElement(control);
 }
 
 export function pressButton(name: string | RegExp) {
@@ -83,9 +92,17 @@ export async function typeText(label: string | RegExp, text: string) {
 }
 
 export function selectTab(tabId: TabId) {
-    return act(async () => fireEvent.press(getVisibleScreen().getByTestId(`tab.${tabId}`)));
+    return pressElement(getVisibleScreen().getByTestId(`tab.${tabId}`));
 }
 
 export function pressTopBarButton(testId: 'back' | 'close') {
-    return act(async () => fireEvent.press(getVisibleScreen().getByTestId(testId)));
+    return pressElement(getVisibleScreen().getByTestId(testId));
+}
+
+export function pullToRefresh() {
+    return act(async () => fireEvent(getVisibleScreen().UNSAFE_getByType(RefreshControl), 'refresh'));
+}
+
+export function scrollToListEnd() {
+    return act(async () => fireEvent(getVisibleScreen().getByTestId('cardList'), 'endReached'));
 }

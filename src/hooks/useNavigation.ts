@@ -1,4 +1,4 @@
-import {createContext, useContext, useEffect, useLayoutEffect, useMemo, useState} from 'react';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import type {ModalOptions} from '../adapters/Navigator';
 import type {ScreenId, ScreenParams} from '../definitions/screens';
 import {useServices} from './useServices';
@@ -34,7 +34,8 @@ export function useNavigation(): ScreenNavigation {
 export function useScreenTitle(title: string): void {
     const {navigator} = useServices().adapters;
     const componentId = useContext(ComponentIdContext);
-    useLayoutEffect(() => navigator.setTitle(componentId, title), [componentId, navigator, title]);
+    // Not a layout effect: react-native-navigation warns about options set before the root of the screen mounts.
+    useEffect(() => navigator.setTitle(componentId, title), [componentId, navigator, title]);
 }
 
 /** A screen stays mounted while another covers it. It counts as visible until the navigator reports otherwise. */
