@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useDataProvider, useNotify} from 'react-admin';
+import {useNavigate} from 'react-router-dom';
+import {ConfirmDialog} from '../forms/FormDialog';
+import {useI18n} from '../hooks/useI18n';
+import {DialogButton} from './DialogButton';
+
+export function DeleteRecordButton({resource, id, name}: {resource: string; id: string; name: string}): ReactElement {
+    const {translate} = useI18n();
+    const dataProvider = useDataProvider();
+    const notify = useNotify();
+    const navigate = useNavigate();
+
+    async function deleteRecord(): Promise<void> {
+        await dataProvider.delete(resource, {id});
+        notify('common.deleted', {type: 'success'});
+        await navigate(`/${resource}`);
+    }
+
+    return (
+        <DialogButton
+            variant="text"
+            renderDialog={closeDialog => (
+                <ConfirmDialog
+                    title={translate('common.deleteTitle', {name})}
+                    message={translate('common.deleteHint')}
+                    submitLabel={translate('common.delete')}
+                    onConfirm={deleteRecord}
+                    onClose={closeDialog}
+                />
+            )}>
+            {translate('common.delete')}
+        </DialogButton>
+    );
+}

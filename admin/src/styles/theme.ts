@@ -1,0 +1,60 @@
+import {createTheme} from '@mui/material';
+
+export const colors = {
+    background: '#FBF6EE',
+    card: '#FFFFFF',
+    border: '#E7DECF',
+    text: '#22201C',
+    secondaryText: '#6B6257',
+    primary: '#8C2331',
+    primaryTint: '#F7E7E6',
+    /** Too light for text. */
+    accent: '#E8B04B',
+    accentTint: '#FBEDCF',
+    warningText: '#754C00',
+    valid: '#1F6B4A',
+    validTint: '#E2F0E8',
+    error: '#B3261E',
+    neutralTint: '#F0EAE0',
+} as const;
+
+export const serifFontFamily = 'Georgia, "Noto Serif", "DejaVu Serif", serif';
+
+export const theme = createTheme({
+    palette: {
+        primary: {main: colors.primary},
+        secondary: {main: colors.primary},
+        success: {main: colors.valid},
+        warning: {main: colors.warningText, light: colors.accent},
+        info: {main: colors.secondaryText},
+        error: {main: colors.error},
+        background: {default: colors.background, paper: colors.card},
+        text: {primary: colors.text, secondary: colors.secondaryText},
+        divider: colors.border,
+    },
+    shape: {borderRadius: 8},
+    typography: {
+        fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, Arial, sans-serif',
+        h1: {fontFamily: serifFontFamily, fontSize: '1.75rem', fontWeight: 700, lineHeight: 1.25},
+        h2: {fontFamily: serifFontFamily, fontSize: '1.1875rem', fontWeight: 700, lineHeight: 1.3},
+        h3: {fontSize: '0.9375rem', fontWeight: 600, lineHeight: 1.5},
+        body1: {fontSize: '0.9375rem'},
+        button: {textTransform: 'none', fontWeight: 600},
+    },
+    components: {
+        MuiButton: {defaultProps: {disableElevation: true}, styleOverrides: {root: {flexShrink: 0}}},
+        MuiCard: {defaultProps: {variant: 'outlined'}, styleOverrides: {root: {borderRadius: 16}}},
+        MuiDialog: {styleOverrides: {paper: {borderRadius: 16}}},
+        MuiDialogTitle: {defaultProps: {variant: 'h2'}, styleOverrides: {root: {paddingTop: 24}}},
+        MuiStack: {defaultProps: {useFlexGap: true}},
+        MuiTextField: {defaultProps: {variant: 'outlined', size: 'small', margin: 'none', fullWidth: true}},
+        MuiTabs: {styleOverrides: {root: {borderBottom: `1px solid ${colors.border}`}}},
+        MuiTableCell: {
+            styleOverrides: {
+                root: {padding: '12px 16px', borderColor: colors.border},
+                head: {color: colors.secondaryText, fontWeight: 600},
+            },
+        },
+        MuiTypography: {styleOverrides: {root: {overflowWrap: 'anywhere'}}},
+    },
+});
