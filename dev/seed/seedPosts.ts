@@ -5,13 +5,15 @@ import {BlogPostEntity} from '../../server/src/entities';
 import {readPostBody, samplePosts} from './posts';
 import type {SampleImageStore} from './SampleImageStore';
 
-const ILLUSTRATION_PATH_PATTERN = /\.\.\/illustrations\/([a-z-]+)\.svg/g;
+const IMAGE_PATTERN = /!\[(.+)\]\(\.\.\/illustrations\/(.+)\.svg\)/g;
 const POST_INTERVAL_MS = 9 * MINUTES_PER_DAY * MS_PER_MINUTE;
 
-async function replaceImagePaths(markdown: string, images: SampleImageStore): Promise<string> {
+/** Replaces each illustration's path with its media URL, and adds a photo's credit as a paragraph below it. */
+export async function resolvePostImages(markdown: string, images: SampleImageStore): Promise<string> {
     let result = markdown;
-    for (const [imagePath, imageName] of markdown.matchAll(ILLUSTRATION_PATH_PATTERN)) {
-        result = result.replace(imagePath, (await images.storeImage(imageName)).url);
+    for (const [imageMarkdown, altText, imageName] of markdown.matchAll(IMAGE_PATTERN)) {
+        const {url, credit} = await images.storeImage(imageName);
+        result = result.replace(imageMarkdown, () => `![${altText}](${url})${credit ? `\n\n_${credit}_` : ''}`);
     }
     return result;
 }
@@ -25,7 +27,7 @@ export async function seedPosts({dataSource, clock}: Services, images: SampleIma
                 id: createUuid(),
                 locale,
                 title: post.title[locale],
-                bodyMarkdown: await replaceImagePaths(await readPostBody(post, locale), images),
+                bodyMarkdown: await resolvePostImages(await readPostBody(post, locale), images),
                 coverId: cover.id,
                 publishedAt,
                 createdAt: publishedAt,
