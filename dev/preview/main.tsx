@@ -10,11 +10,15 @@ import {NotificationBanner} from './system/NotificationBanner';
 import {PromptView} from './system/PromptView';
 import {SystemBars} from './system/SystemBars';
 
+const fontScale = new URLSearchParams(location.search).get('fontScale');
+if (fontScale) {
+    applyFontScale(Number(fontScale));
+}
+
 const adapters = await createBrowserAdapters();
 const {services} = startApp(adapters);
 
 applyThemeVariables();
-applyFontScale(Number(new URLSearchParams(location.search).get('fontScale') ?? 1));
 createRoot(document.getElementById('root')!).render(
     <>
         <NavigatorView navigator={adapters.navigator} />

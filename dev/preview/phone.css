@@ -60,15 +60,3 @@ body {
     position: absolute;
     inset: 0;
 }
-
-body {
-    text-size-adjust: var(--textSizeAdjust);
-}
-
-/* Native bars and icons ignore the system's text size. */
-.top-bar,
-.tab-bar,
-.system-bars,
-[style*='MaterialDesignIcons'] {
-    text-size-adjust: 100%;
-}

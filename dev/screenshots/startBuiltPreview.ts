@@ -1,7 +1,8 @@
 import {join} from 'node:path';
-import {build, preview, type InlineConfig} from 'vite';
+import type {InlineConfig} from 'vite';
 import type {CleanupStack} from '../CleanupStack';
 import {createPreviewConfig} from '../preview/server/createPreviewConfig';
+import {importVite} from '../preview/server/importVite';
 import {startDevServer, type DevServer} from '../server';
 import {DEFAULT_TEST_NOW} from '../testing/createTemporaryApi';
 import {createTemporaryStorage} from '../testing/createTemporaryStorage';
@@ -29,6 +30,7 @@ export async function startBuiltPreview(cleanups: CleanupStack): Promise<BuiltPr
         build: {outDir: join(storage.dataDirectory, 'preview')},
         preview: {host: '127.0.0.1', port: 0},
     };
+    const {build, preview} = await importVite();
     await build(config);
     const previewServer = await preview(config);
     cleanups.addCleanup(() => previewServer.close());
