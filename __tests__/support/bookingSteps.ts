@@ -1,7 +1,16 @@
 import {waitFor} from '@testing-library/react-native';
 import {createFormatters} from '../../src/utils/formatters';
 import type {FakePhone} from './FakePhone';
-import {findRole, findText, getVisibleScreen, pressButton, pressControl, renderApp, typeText} from './renderApp';
+import {
+    findRole,
+    findText,
+    getVisibleScreen,
+    pressButton,
+    pressControl,
+    renderApp,
+    selectTab,
+    typeText,
+} from './renderApp';
 import type {TestServer} from './testServer';
 
 export const ACKNOWLEDGEMENT_LABEL = 'I have read the allergen information for everyone in my group';
@@ -11,6 +20,11 @@ export async function openBookingForm(phone: FakePhone, tourTitle = 'Flavours of
     await pressButton(tourTitle);
     await pressButton('Book');
     await findText('Who’s coming?');
+}
+
+export async function openProfile(phone: FakePhone) {
+    await renderApp(phone);
+    await selectTab('profile');
 }
 
 export async function chooseDate(date: string) {

@@ -15,6 +15,22 @@ let running: {app: RunningApp; phone: FakePhone} | null = null;
 mockNativeComponents();
 Navigation.registerComponent('LaunchScreen', () => () => null);
 
+const modalStackIdsByRootId = new Map<string, string>();
+Navigation.events().registerCommandListener((commandName, {layout}) => {
+    if (commandName === 'showModal') {
+        modalStackIdsByRootId.set(layout.children[0].id, layout.id);
+    }
+});
+
+/** The mock renders `setStackRoot` only when given the stack's id. A phone also accepts that of a screen in it. */
+function createNavigator() {
+    const navigator = new WixNavigator();
+    const replaceStack = navigator.replaceStack.bind(navigator);
+    navigator.replaceStack = (componentId, screenId, params) =>
+        replaceStack(modalStackIdsByRootId.get(componentId)!, screenId, params);
+    return navigator;
+}
+
 /** Ends the app's process. Its requests in flight fail, and what `phone` stores remains. */
 async function stopRunningApp() {
     if (!running) {
@@ -44,7 +60,7 @@ export async function renderApp(phone: FakePhone) {
     // The mock keeps its layout in module state.
     await Navigation.setRoot({root: {component: {name: 'LaunchScreen'}}});
     const launchApp = () => {
-        running = {app: startApp(phone.createAdapters(new WixNavigator())), phone};
+        running = {app: startApp(phone.createAdapters(createNavigator())), phone};
     };
     render(
         <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
