@@ -44,7 +44,7 @@ function createApiProxy(apiUrl: string): ProxyOptions {
     };
 }
 
-/** Adds the routes of routes.ts to vite.config.ts. */
+/** Adds the routes of routes.ts to vite.config.mts. */
 export function createPreviewConfig({apiUrl, getStatus}: PreviewOptions): InlineConfig {
     const addRoutes = ({middlewares}: {middlewares: Connect.Server}): void => {
         middlewares.use(API_PATH, dropOfflineRequest);
