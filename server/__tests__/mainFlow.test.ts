@@ -1,4 +1,3 @@
-import {findSignInCode} from '../../dev/server/Inbox';
 import {createProgress} from './support/builders';
 import {Customer} from './support/Customer';
 import {setUpTestServer} from './support/TestServer';
@@ -8,8 +7,7 @@ const server = setUpTestServer();
 it('takes a new customer from the catalogue to a completed tour', async () => {
     const email = 'marie@miette.test';
     const [tour] = (await server.visitor.get('/tours')).body;
-    await server.visitor.post('/auth/code/request', {email, locale: 'en'});
-    const code = await findSignInCode(server.api.inbox, email);
+    const code = await server.requestCode(email);
     const customer = new Customer(server, (await server.visitor.post('/auth/code/verify', {email, code})).body);
     const booking = await customer.createPaidBooking({tourId: tour.id, acknowledgedAllergens: tour.allergens});
     const {stops} = (await customer.get(`/bookings/${booking.id}/content`)).body;

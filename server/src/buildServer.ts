@@ -103,6 +103,10 @@ export function buildServer(services: Services): ApiServer {
     server.setSerializerCompiler(serializerCompiler);
     server.setErrorHandler(sendError);
     server.setNotFoundHandler(sendNotFound);
+    // `close` ends only the connections that are idle at that moment. This ends the others after their response.
+    server.addHook('preClose', async () => {
+        server.server.keepAliveTimeout = 1;
+    });
     server.register(async (scope: ApiServer) => registerApi(scope, services));
     server.register(async (scope: ApiServer) => serveBackOffice(scope, services.config));
     return server;

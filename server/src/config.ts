@@ -3,6 +3,7 @@ import {resolve} from 'node:path';
 import {z} from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const DATABASE_URL_MESSAGE = 'must have the form mysql://user:password@host:port/database';
 
 const secretSchema = z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`);
 const directorySchema = z.string().transform(path => resolve(path));
@@ -17,7 +18,9 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 }
 
 const databaseConfigSchema = z.object({
-    DATABASE_URL: z.url({protocol: /^mysql$/, error: 'must be a mysql:// URL'}),
+    DATABASE_URL: z
+        .url({error: DATABASE_URL_MESSAGE, abort: true})
+        .regex(/^mysql:\/\/[^/]+\/[^?]/, DATABASE_URL_MESSAGE),
 });
 
 const configSchema = databaseConfigSchema.extend({

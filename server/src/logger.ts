@@ -1,7 +1,7 @@
 import type {FastifyRequest} from 'fastify';
 import {pino, type DestinationStream, type LevelWithSilent, type Logger} from 'pino';
 
-const EMAIL_ADDRESS_PATTERN = /[\w.'+-]{1,254}@[\w-]+\.[\w.-]+/g;
+const EMAIL_ADDRESS_PATTERN = /\w[\w.'+-]{0,253}@[\w-]+\.[\w.-]+/g;
 
 /** Keeps only the stack and the code: database and SMTP errors also carry query parameters and recipients. */
 function serializeError(error: unknown): object {

@@ -39,11 +39,19 @@ export function countCharacters(text: string): number {
     return Array.from(text).length;
 }
 
+/** A text field that truncates an emoji leaves half of a surrogate pair, which MySQL cannot store. */
+function replaceLoneSurrogates(text: string): string {
+    return text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, match =>
+        match.length === 2 ? match : '\ufffd',
+    );
+}
+
 /** Trimmed text of at most `maxLength` characters, as `countCharacters` counts them. */
 export function createTextSchema(maxLength: number): z.ZodString {
     return z
         .string()
         .trim()
+        .overwrite(replaceLoneSurrogates)
         .refine(text => countCharacters(text) <= maxLength, {
             message: `must have at most ${maxLength} characters`,
             params: {maxLength},

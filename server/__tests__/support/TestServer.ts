@@ -1,7 +1,7 @@
 import type {TourInput} from '@miette/domain/operator';
 import {randomUUID} from 'node:crypto';
 import {FrozenClock, setClock} from '../../../dev/server/clocks';
-import type {ReceivedEmail} from '../../../dev/server/Inbox';
+import {findSignInCode, type ReceivedEmail} from '../../../dev/server/Inbox';
 import {TEST_LOGINS} from '../../../dev/server/testLogins';
 import {createTemporaryApi, DEFAULT_TEST_NOW, type TemporaryApi} from '../../../dev/testing/createTemporaryApi';
 import {seedFixture} from '../../../dev/testing/seedFixture';
@@ -97,9 +97,14 @@ export class TestServer {
         return this.services.dataSource.transaction(manager => this.services.refunds.requestRefund(manager, request));
     }
 
-    /** Delivers the webhooks that Stripe has emitted since the last call, in order. */
-    async deliverWebhooks(): Promise<void> {
-        for (const event of this.stripeFake.webhooks.takeHeldEvents()) {
+    approveReview(reviewId: string) {
+        const moderatedBy = TEST_LOGINS.operatorEmail;
+        return this.services.reviews.moderateReview(reviewId, {status: 'approved', rejectionReason: null, moderatedBy});
+    }
+
+    /** Delivers `events` in order; by default, those that Stripe has emitted since the last call. */
+    async deliverWebhooks(events = this.stripeFake.webhooks.takeHeldEvents()): Promise<void> {
+        for (const event of events) {
             expect(await this.stripeFake.webhooks.deliverEvent(event)).toBe(204);
         }
     }
@@ -110,14 +115,26 @@ export class TestServer {
             .run();
     }
 
-    /** Sends the queued e-mails, and returns those that `recipient` has received. */
-    async listEmails(recipient: string): Promise<ReceivedEmail[]> {
+    /** Sends the queued e-mails, and returns those that `recipient` has received with `subjectPart` in the subject. */
+    async listEmails(recipient: string, subjectPart = ''): Promise<ReceivedEmail[]> {
         let emails = await this.api.inbox.listEmails();
         for (let previousCount = -1; emails.length > previousCount; emails = await this.api.inbox.listEmails()) {
             previousCount = emails.length;
             await this.runJob('sendPendingEmails');
         }
-        return emails.filter(({to}) => to === recipient);
+        return emails.filter(({to, subject}) => to === recipient && subject.includes(subjectPart));
+    }
+
+    /** Reads the stored status without the check of the PaymentIntent that the API's reads make. */
+    async readStoredStatus(bookingId: string): Promise<string> {
+        const [{status}] = await this.queryRows('SELECT status FROM bookings WHERE id = ?', [bookingId]);
+        return status;
+    }
+
+    /** Requests a sign-in code and returns it from the inbox. */
+    async requestCode(email: string, locale = 'en'): Promise<string | undefined> {
+        expect((await this.visitor.post('/auth/code/request', {email, locale})).status).toBe(204);
+        return findSignInCode(this.api.inbox, email);
     }
 
     queryRows(sql: string, parameters: unknown[] = []) {

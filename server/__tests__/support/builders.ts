@@ -19,3 +19,7 @@ export function createProgress(stop: StopRecord, completedAt = '2027-06-14T09:00
 export function changeStop(tour: {stops: StopInput[]}, index: number, changes: Partial<StopInput>) {
     return {stops: tour.stops.with(index, {...tour.stops[index], ...changes})};
 }
+
+export function runInParallel<Result>(count: number, action: (index: number) => Promise<Result>): Promise<Result[]> {
+    return Promise.all(Array.from({length: count}, (_, index) => action(index)));
+}

@@ -3,7 +3,8 @@ import * as entities from '../entities';
 import {MIGRATIONS} from '../migrations';
 
 export const CONNECT_TIMEOUT_MS = 3000;
-const POOL_SIZE = 20;
+/** Must exceed the number of jobs, each of which holds one connection for its lock while it runs. */
+const POOL_SIZE = 12;
 
 /** Returns the host, port and database name of `databaseUrl`, without its credentials. */
 export function formatDatabaseAddress(databaseUrl: string): string {

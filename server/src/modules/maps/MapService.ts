@@ -54,7 +54,7 @@ export class MapService {
         }
         return {
             path: pathSegments.join('/'),
-            url: MAP_URL_PREFIX + [directoryName, ...pathSegments].map(encodeURIComponent).join('/'),
+            url: encodeURI(MAP_URL_PREFIX + [directoryName, ...pathSegments].join('/')),
             sizeBytes: stats.size,
             sha256: await this.hashes.forceFetch(`${filePath}:${stats.size}:${stats.ctimeMs}`, {context: filePath}),
         };

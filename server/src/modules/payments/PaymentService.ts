@@ -19,6 +19,10 @@ export interface PreparedPayment {
     paymentClientSecret: string | null;
 }
 
+function isPaidInFull(intent: Stripe.PaymentIntent, {totalCents}: BookingRecord): boolean {
+    return intent.amount === totalCents && intent.amount_received === totalCents && intent.currency === 'eur';
+}
+
 /** Keeps each booking consistent with its one PaymentIntent. It holds no booking's lock during a call to Stripe. */
 export class PaymentService {
     constructor(
@@ -78,7 +82,7 @@ export class PaymentService {
         }
         if (intent.status === 'canceled') {
             await this.cancelPendingBooking(booking);
-        } else if (intent.amount_received === booking.totalCents && intent.currency === 'eur') {
+        } else if (isPaidInFull(intent, booking)) {
             await this.dataSource.transaction(manager => this.recordPayment(manager, booking.id));
         } else {
             const {amount_received: receivedCents, currency} = intent;
