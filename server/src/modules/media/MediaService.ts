@@ -66,7 +66,7 @@ export class MediaService {
         return ids.flatMap(id => fileById.get(id) ?? []);
     }
 
-    private async storeFile(
+    protected async storeFile(
         kind: MediaKind,
         data: Buffer,
         extension: string,
