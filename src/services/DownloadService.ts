@@ -106,6 +106,12 @@ export class DownloadService {
         }
     }
 
+    /** Keeps a new session from joining a download whose rows the sign-out has deleted. */
+    resetDownloads(): void {
+        this.runningDownloads.clear();
+        this.state.setState({}, true);
+    }
+
     /** Marks as `missing` the downloads that have lost a file. Backups exclude the files. */
     detectMissingFiles(): Promise<void> {
         return this.fileMutex.runExclusive(async () => {

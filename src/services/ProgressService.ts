@@ -74,6 +74,10 @@ export class ProgressService {
         if (!canEditProgress(booking, now)) {
             throw new AppError('tour_not_open', `Booking ${bookingId} is read-only at ${completedAt}`);
         }
+        // Content is stored only after the server's progress, so without it a redeemed stop could count as todo.
+        if (!booking.content) {
+            throw new AppError('content_missing', `Booking ${bookingId} has no stored content`);
+        }
         await this.commitAndSync(booking, async manager => {
             if (await manager.existsBy(StoredStopProgressEntity, {bookingId, stopId: result.stopId})) {
                 throw new AppError('already_done', `Stop ${result.stopId} of booking ${bookingId} is already done`);

@@ -41,7 +41,7 @@ async function loadUserData({bookingStore, downloads}: Services): Promise<void> 
 function handleUserChange(services: Services): void {
     const {backgroundTasks, bookingStore, downloads, narration, queryClient} = services;
     bookingStore.unloadBookings();
-    downloads.state.setState({}, true);
+    downloads.resetDownloads();
     backgroundTasks.trackTask(loadUserData(services));
     backgroundTasks.trackTask(narration.stopNarration());
     backgroundTasks.trackTask(queryClient.resetQueries({queryKey: [USER_QUERY]}));
