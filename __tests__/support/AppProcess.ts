@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import {SqlJsDriver} from '../../dev/stand-ins/SqlJsDriver';
 import type {Adapters} from '../../src/adapters/Adapters';
+import type {HttpRequest} from '../../src/adapters/HttpTransport';
 import type {Navigator} from '../../src/adapters/Navigator';
 import {createServices} from '../../src/services/createServices';
 import {restoreServices, startServices} from '../../src/services/startServices';
@@ -27,8 +28,8 @@ export function createMockNavigator(): jest.Mocked<Navigator> {
 /** One run of the app's services on a phone. Once it is killed, none of its I/O calls starts or returns. */
 export class AppProcess {
     readonly services;
-    readonly killed: Promise<void>;
     isKilled = false;
+    private readonly killed: Promise<void>;
     private remainingStepCount = Infinity;
     private resolveKilled!: () => void;
     private stopServices?: () => void;
@@ -57,20 +58,25 @@ export class AppProcess {
         this.remainingStepCount = stepCount;
     }
 
+    rejectOnKill<Result>(task: Promise<Result>) {
+        return Promise.race([task, this.killed.then(() => Promise.reject(new Error('The process was killed')))]);
+    }
+
     private createAdapters(phone: FakePhone): Adapters {
         const adapters = phone.createAdapters(createMockNavigator());
         const writeDatabaseFile = async (databaseFile: Uint8Array) => {
             phone.sqliteDriver.databaseFile = databaseFile;
         };
-        const sendRequest: Adapters['httpTransport'] = async (url, request) => {
+        const sendRequest = this.interceptFunction(async (url: string, request: HttpRequest) => {
             const response = await adapters.httpTransport(url, request);
             const text = await response.text();
             return {status: response.status, text: async () => text};
-        };
+        });
         return {
             ...adapters,
             fileStore: this.interceptMethods(adapters.fileStore, ['getFileUrl']),
-            httpTransport: this.interceptFunction(sendRequest),
+            // A request fails instead of hanging, because its timeout would keep the Jest worker alive.
+            httpTransport: (url, request) => this.rejectOnKill(sendRequest(url, request)),
             keyValueStore: this.interceptMethods(adapters.keyValueStore),
             notificationScheduler: this.interceptMethods(adapters.notificationScheduler),
             sqliteDriver: new SqlJsDriver(

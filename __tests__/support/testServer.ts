@@ -1,13 +1,15 @@
 import {addDays, getInstant, getLocalDate} from '@miette/domain';
-import {spawnServer} from '../../dev/testing/spawnServer';
+import {spawnServer, type SpawnedServer, type SpawnOptions} from '../../dev/testing/spawnServer';
 import type {Clock} from '../../src/adapters/Clock';
 
 const TIMEZONE = 'Europe/Paris';
 const TEST_START_TIME = '10:30';
 
+export const JWT_SECRET = 'secret-of-the-test-server-only-0123456789';
+
 /** The real server in a child process, and the clock that it shares with every phone of a test. */
 export class TestServer {
-    process!: Awaited<ReturnType<typeof spawnServer>>;
+    process!: SpawnedServer;
 
     get clock(): Clock {
         return this.process;
@@ -41,10 +43,10 @@ export class TestServer {
 }
 
 /** Call once at the top of a test file. Each test starts at 10:30 Paris time on a new day. */
-export function setUpTestServer(options?: Parameters<typeof spawnServer>[0]) {
+export function setUpTestServer(options: SpawnOptions = {}) {
     const server = new TestServer();
     beforeAll(async () => {
-        server.process = await spawnServer(options);
+        server.process = await spawnServer({...options, environment: {JWT_SECRET, ...options.environment}});
     });
     beforeEach(() => server.advanceClockTo(TEST_START_TIME, 1));
     afterAll(() => server.process.stopServer());
