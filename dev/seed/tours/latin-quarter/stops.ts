@@ -2,6 +2,8 @@ import type {SampleStop} from '../../sampleContent';
 import {createHours, EVERY_DAY, SUNDAY, TUESDAY_TO_SATURDAY, TUESDAY_TO_SUNDAY} from '../weeklyHours';
 import {quizQuestions} from './quiz';
 
+const GARDEN_WINTER_HOURS = createHours(EVERY_DAY, ['08:15', '16:30']);
+
 export const stops: SampleStop[] = [
     {
         slug: 'la-poire-de-pantagruel',
@@ -194,7 +196,7 @@ export const stops: SampleStop[] = [
         lat: 48.84689,
         lng: 2.33828,
         imageNames: ['jardin-du-luxembourg'],
-        weeklyHours: [],
+        weeklyHours: GARDEN_WINTER_HOURS,
         walkingDirections: {
             en: 'At the bottom of the street, cross Boulevard Saint-Michel and go through the gates. Keep straight on to the terrace above the pond.',
             fr: 'En bas de la rue, traversez le boulevard Saint-Michel et passez la grille. Allez tout droit jusqu’à la terrasse qui domine le bassin.',
@@ -213,8 +215,8 @@ export const stops: SampleStop[] = [
                 fr: 'Sur ses 23 hectares, le jardin a aussi son garde-manger : des ruches et un verger de variétés anciennes de pommes et de poires. Les statues de la terrasse représentent des reines et des femmes illustres de France.',
             },
             visitInfo: {
-                en: 'Entry is free. The gates close at dusk, which means late afternoon in winter. The green chairs may be moved wherever you like.',
-                fr: 'L’entrée est libre. Les grilles ferment à la tombée du jour, donc dès la fin d’après-midi en hiver. Les chaises vertes se déplacent à volonté.',
+                en: 'Entry is free. The hours shown are those of winter; in other seasons the gates stay open until dusk. The green chairs may be moved wherever you like.',
+                fr: 'L’entrée est libre. Les horaires indiqués sont ceux de l’hiver. Le reste de l’année, les grilles ferment à la tombée du jour. Les chaises vertes se déplacent à volonté.',
             },
         },
     },
@@ -227,7 +229,7 @@ export const stops: SampleStop[] = [
         lat: 48.84805,
         lng: 2.3388,
         imageNames: ['quiz-bench'],
-        weeklyHours: [],
+        weeklyHours: GARDEN_WINTER_HOURS,
         walkingDirections: {
             en: 'Facing the pond, turn right along the terrace. The fountain is under the trees, to the right of the palace.',
             fr: 'Face au bassin, longez la terrasse vers la droite. La fontaine est sous les arbres, à droite du palais.',
