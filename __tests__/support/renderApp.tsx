@@ -46,6 +46,11 @@ async function stopRunningApp() {
     phone.network.setMode(networkMode);
 }
 
+// Responses, downloads and timers update the screens at any moment, so no act() call can wrap every update.
+beforeEach(() => {
+    Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
+
 afterEach(async () => {
     const phone = running?.phone;
     await stopRunningApp();

@@ -5,7 +5,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {spacing} from '../styles/theme';
-import {OfflineBanner} from './OfflineBanner';
+import {hasQueryRefreshFailed, OfflineBanner} from './OfflineBanner';
 import {InlineQueryState} from './QueryStates';
 
 interface ListContentProps<Item> {
@@ -66,7 +66,7 @@ export function PagedList<Item extends {id: string}>({
             items={query.data?.pages.flatMap(page => page.items) ?? []}
             header={
                 <>
-                    <OfflineBanner hasRefreshFailed={query.isRefetchError} />
+                    <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
                     {header}
                 </>
             }

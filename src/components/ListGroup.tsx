@@ -34,6 +34,8 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' 
     leading?: ReactNode;
     /** Replaces the chevron of a row with `onPress`; null shows nothing. */
     trailing?: ReactNode;
+    /** For a row that informs and is not a setting. */
+    hasStrongTitle?: boolean;
     isDestructive?: boolean;
     /** Shows a spinner and ignores presses. */
     isBusy?: boolean;
@@ -46,6 +48,7 @@ export function ListRow({
     icon,
     leading,
     trailing,
+    hasStrongTitle,
     isDestructive,
     isBusy = false,
     onPress,
@@ -58,7 +61,11 @@ export function ListRow({
             <View style={styles.rowContent}>
                 {leading ?? (icon && !hasLargeText && <Icon name={icon} size={24} color={colors.primary} />)}
                 <View style={styles.rowText}>
-                    <AppText color={isDestructive ? colors.primary : colors.text}>{title}</AppText>
+                    <AppText
+                        variant={hasStrongTitle ? 'strong' : 'body'}
+                        color={isDestructive ? colors.primary : colors.text}>
+                        {title}
+                    </AppText>
                     {subtitle ? (
                         <AppText variant="caption" color={colors.secondaryText}>
                             {subtitle}
@@ -140,7 +147,11 @@ export function SwitchRow({isChecked, onChange, ...rowProps}: SwitchRowProps): R
 const styles = StyleSheet.create({
     group: {gap: spacing.sm},
     groupTitle: {marginTop: spacing.sm, marginHorizontal: spacing.md},
-    row: {minHeight: MIN_TARGET_SIZE + spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+    row: {
+        minHeight: MIN_TARGET_SIZE + spacing.sm,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm + spacing.xs,
+    },
     rowContent: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     switch: {pointerEvents: 'none'},
     rowText: {flex: 1},

@@ -1,11 +1,13 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {useRef, type ReactElement, type ReactNode, type RefObject} from 'react';
 import {
     KeyboardAvoidingView,
     Platform,
     ScrollView,
     StyleSheet,
+    TextInput,
     useWindowDimensions,
     View,
+    type LayoutChangeEvent,
     type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -19,28 +21,46 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
     footer?: ReactNode;
     /** Centres short content vertically. */
     isCentred?: boolean;
-    scrollRef?: Ref<ScrollView>;
+    scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** The layout of a screen that scrolls and is not a long list. */
 export function Screen({header, children, footer, isCentred, scrollRef, refreshControl}: ScreenProps): ReactElement {
-    const bottomPadding = {paddingBottom: useSafeAreaInsets().bottom + spacing.md};
+    const ownScrollRef = useRef<ScrollView>(null);
+    const scrollViewRef = scrollRef ?? ownScrollRef;
+    const contentRef = useRef<View>(null);
+    const bottomInset = useSafeAreaInsets().bottom;
+    const bottomPadding = {paddingBottom: bottomInset + spacing.md};
     // A screen with a text field reaches the bottom of the window, so the difference in height is all above it.
     const topOffset = useWindowDimensions().height - useSafeAreaFrame().height;
+    // On Android, react-native-navigation resizes the screen for the keyboard, and the system follows the focus.
+    const avoidsKeyboard = Platform.OS === 'ios';
+
+    function scrollToFocusedInput({nativeEvent: {layout}}: LayoutChangeEvent): void {
+        if (contentRef.current) {
+            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+                scrollViewRef.current?.scrollTo({y: Math.max(y + height + spacing.xl - layout.height, 0)}),
+            );
+        }
+    }
+
     return (
-        // On Android, react-native-navigation resizes the screen for the keyboard.
         <KeyboardAvoidingView
             style={styles.screen}
             behavior="padding"
-            enabled={Platform.OS === 'ios'}
-            keyboardVerticalOffset={topOffset}>
+            enabled={avoidsKeyboard}
+            // The keyboard covers the bottom inset.
+            keyboardVerticalOffset={topOffset - bottomInset}>
             <ScrollView
-                ref={scrollRef}
+                ref={scrollViewRef}
                 contentContainerStyle={isCentred && styles.centred}
                 keyboardShouldPersistTaps="handled"
-                refreshControl={refreshControl}>
-                {header}
-                <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
+                refreshControl={refreshControl}
+                onLayout={avoidsKeyboard ? scrollToFocusedInput : undefined}>
+                <View ref={contentRef}>
+                    {header}
+                    <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
+                </View>
             </ScrollView>
             {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
         </KeyboardAvoidingView>

@@ -20,5 +20,5 @@ export function Section({title, children, onLayout}: SectionProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-    section: {gap: spacing.sm, marginTop: spacing.sm},
+    section: {gap: spacing.sm + spacing.xs, marginTop: spacing.sm},
 });

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
         color: colors.text,
         fontSize: textStyles.body.fontSize,
     },
-    multiline: {minHeight: 128, textAlignVertical: 'top'},
+    // A fixed height makes the field scroll to its caret. A growing one would push the caret under the keyboard.
+    multiline: {height: 144, textAlignVertical: 'top'},
     invalid: {borderColor: colors.primary, borderWidth: 2},
 });

@@ -30,6 +30,7 @@ export function TourAllergens({tour}: {tour: TourDetail}): ReactElement {
                 {tour.allergenOccurrences.map(occurrence => (
                     <ListRow
                         key={occurrence.allergen}
+                        hasStrongTitle
                         title={t(`common.allergens.${occurrence.allergen}`)}
                         subtitle={describeOccurrence(occurrence)}
                     />

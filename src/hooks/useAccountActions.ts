@@ -8,20 +8,13 @@ import {useServices} from './useServices';
 /** Resolves with false when the user cancels the confirmation dialog. */
 type ConfirmedAction = UseMutationResult<boolean, Error, void>;
 
-/** Also closes the screens above My Tours, which would otherwise keep showing what the user typed there. */
-function useSessionEnd(endSession: () => Promise<boolean>): ConfirmedAction {
-    const {adapters, backgroundTasks} = useServices();
-    return useMutation({
-        mutationFn: endSession,
-        onSuccess: hasEnded => hasEnded && backgroundTasks.trackTask(adapters.navigator.popToRoot('myTours')),
-    });
-}
-
 export function useSignOut(): ConfirmedAction {
     const {t} = useTranslation();
     const {account} = useServices();
     const runConfirmed = useConfirmation();
-    return useSessionEnd(() => runConfirmed(t('profile.signOut', {returnObjects: true}), () => account.signOut()));
+    return useMutation({
+        mutationFn: () => runConfirmed(t('profile.signOut', {returnObjects: true}), () => account.signOut()),
+    });
 }
 
 export function useAccountDeletion(): ConfirmedAction {
@@ -47,5 +40,5 @@ export function useAccountDeletion(): ConfirmedAction {
         return runConfirmed(text, () => account.deleteAccount());
     }
 
-    return useSessionEnd(() => signInPrompt.runSignedIn(requestDeletion));
+    return useMutation({mutationFn: () => signInPrompt.runSignedIn(requestDeletion)});
 }

@@ -1,5 +1,6 @@
 export const signIn = {
     title: 'Sign in',
+    or: 'or',
     privacy: 'How we look after your data',
     email: {
         title: 'Welcome to Miette',

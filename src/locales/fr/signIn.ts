@@ -2,6 +2,7 @@ import type {en} from '../en';
 
 export const signIn: typeof en.signIn = {
     title: 'Connexion',
+    or: 'ou',
     privacy: 'Comment nous protégeons vos données',
     email: {
         title: 'Bienvenue chez Miette',

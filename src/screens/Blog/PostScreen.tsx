@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {AnnouncedNotice} from '../../components/Notice';
-import {OfflineBanner} from '../../components/OfflineBanner';
+import {hasQueryRefreshFailed, OfflineBanner} from '../../components/OfflineBanner';
 import {PhotoGallery} from '../../components/PhotoGallery';
 import {QueryContent} from '../../components/QueryStates';
 import {Screen} from '../../components/Screen';
@@ -49,7 +49,7 @@ export function PostScreen({postId}: ScreenParams['Blog/Post']): ReactElement {
     useScreenTitle(t('common.tabs.blog'));
     return (
         <QueryContent query={query}>
-            {post => <PostContent post={post} hasRefreshFailed={query.isError} />}
+            {post => <PostContent post={post} hasRefreshFailed={hasQueryRefreshFailed(query)} />}
         </QueryContent>
     );
 }

@@ -3,7 +3,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {CardList} from '../../components/CardList';
-import {OfflineBanner} from '../../components/OfflineBanner';
+import {hasQueryRefreshFailed, OfflineBanner} from '../../components/OfflineBanner';
 import {QueryContent, SkeletonCards} from '../../components/QueryStates';
 import {ScreenHeading} from '../../components/ScreenHeading';
 import {EmptyState} from '../../components/StateViews';
@@ -75,7 +75,7 @@ export function ExploreScreen(): ReactElement {
                     initialCardCount={3}
                     header={
                         <>
-                            <OfflineBanner hasRefreshFailed={query.isError} />
+                            <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
                             <ScreenHeading title={t('common.tagline')} subtitle={t('explore.subtitle')} />
                             {tours.length > 0 && <FilterBar tours={tours} filters={filters} onChange={setFilters} />}
                         </>

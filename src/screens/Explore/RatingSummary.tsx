@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
+import {StarRating} from '../../components/StarRating';
 import {useFormatters} from '../../hooks/useLocale';
 import {colors, spacing} from '../../styles/theme';
 
@@ -24,6 +25,26 @@ export function RatingSummary({tour}: {tour: Tour}): ReactElement {
     );
 }
 
+export function RatingOverview({tour}: {tour: Tour}): ReactElement {
+    const {t} = useTranslation();
+    const {formatRating} = useFormatters();
+    return (
+        <View style={styles.overview}>
+            <AppText style={styles.average} maxFontSizeMultiplier={1.3} aria-hidden>
+                {formatRating(tour.ratingAvg)}
+            </AppText>
+            <View>
+                <StarRating rating={tour.ratingAvg} size={22} />
+                <AppText variant="caption" color={colors.secondaryText}>
+                    {t('explore.reviews.count', {count: tour.ratingCount})}
+                </AppText>
+            </View>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
+    overview: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
+    average: {fontSize: 40, lineHeight: 48, fontWeight: '700'},
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

@@ -8,7 +8,7 @@ import type {ScreenParams} from '../../definitions/screens';
 import {useReviews, useTourDetail} from '../../hooks/useCatalogue';
 import {useLocale} from '../../hooks/useLocale';
 import {useScreenTitle} from '../../hooks/useNavigation';
-import {RatingSummary} from './RatingSummary';
+import {RatingOverview} from './RatingSummary';
 import {ModerationNote, ReviewCard} from './ReviewCard';
 
 export function ReviewsScreen({tourId}: ScreenParams['Explore/Reviews']): ReactElement {
@@ -28,7 +28,7 @@ export function ReviewsScreen({tourId}: ScreenParams['Explore/Reviews']): ReactE
                         <>
                             {tour && (
                                 <Section title={tour.title[locale]}>
-                                    <RatingSummary tour={tour} />
+                                    {tour.ratingCount > 0 && <RatingOverview tour={tour} />}
                                 </Section>
                             )}
                             <ModerationNote />

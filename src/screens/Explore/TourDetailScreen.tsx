@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {OfflineBanner} from '../../components/OfflineBanner';
+import {hasQueryRefreshFailed, OfflineBanner} from '../../components/OfflineBanner';
 import {CoverPhoto} from '../../components/Photo';
 import {GALLERY_ASPECT_RATIO, PhotoGallery} from '../../components/PhotoGallery';
 import {PriceBar} from '../../components/PriceBar';
@@ -51,7 +51,7 @@ function TourDetailContent({tour, query}: {tour: Tour; query: UseQueryResult<Tou
                     />
                 </PriceBar>
             }>
-            <OfflineBanner hasRefreshFailed={query.isError} />
+            <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
             <View style={styles.heading}>
                 <AppText variant="overline" color={colors.primary}>
                     {formatTourArea(tour)}

@@ -15,6 +15,7 @@ import {useFormatters, useLocale} from '../../hooks/useLocale';
 import {useNavigation} from '../../hooks/useNavigation';
 import {colors, type Tone} from '../../styles/theme';
 import {listPriceRanges} from '../../utils/priceRanges';
+import {RatingOverview} from './RatingSummary';
 import {ModerationNote, ReviewCard} from './ReviewCard';
 
 /** Tastings keep the timeline's filled marker, so that they stand out. */
@@ -25,16 +26,19 @@ export function Highlights({tour: {openTime, closeTime, tastingCount}}: {tour: T
     return (
         <ListGroup>
             <ListRow
+                hasStrongTitle
                 icon="food-croissant"
                 title={t('explore.highlights.tastings', {count: tastingCount})}
                 subtitle={t('explore.highlights.tastingsDetail')}
             />
             <ListRow
+                hasStrongTitle
                 icon="walk"
                 title={t('explore.highlights.pace')}
                 subtitle={t('explore.highlights.paceDetail', {openTime, closeTime})}
             />
             <ListRow
+                hasStrongTitle
                 icon="cloud-check-outline"
                 title={t('explore.highlights.offline')}
                 subtitle={t('explore.highlights.offlineDetail')}
@@ -90,6 +94,7 @@ export function LatestReviews({tour}: {tour: Tour}): ReactElement {
     const {data: reviews, error, refetch} = useLatestReviews(tour.id);
     return (
         <Section title={t('explore.reviews.title')}>
+            {tour.ratingCount > 0 && <RatingOverview tour={tour} />}
             <ModerationNote />
             {reviews?.map(review => <ReviewCard key={review.id} review={review} />) ?? (
                 <InlineQueryState error={error} onRetry={refetch} />

@@ -8,6 +8,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsScreenVisible, useNavigation} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
 import {useSignInAction} from '../../hooks/useSignInAction';
+import {useUser} from '../../hooks/useUser';
 import type {SyncStatus} from '../../services/SyncService';
 
 const STATUS_ICONS: Record<SyncStatus, Pick<HeroProps, 'icon' | 'tone'>> = {
@@ -25,8 +26,10 @@ export function MessageDelivery(): ReactElement {
     const signInAction = useSignInAction();
     const syncStatus = useStore(useServices().sync.state, state => state.status);
     const [status, setStatus] = useState(syncStatus);
-    // Syncs after the first successful one do not concern this message.
-    if (status !== 'synced' && status !== syncStatus) {
+    const userId = useUser()?.id;
+    const [authorId] = useState(userId);
+    // Neither the syncs after the first successful one nor those of another user concern this message.
+    if (status !== 'synced' && userId === authorId && status !== syncStatus) {
         setStatus(syncStatus);
     }
     const {title, message} = t(`profile.contact.delivery.${status}`, {returnObjects: true});

@@ -7,7 +7,7 @@ import {Hero} from '../../components/Hero';
 import {IconButton} from '../../components/IconButton';
 import {ListGroup, ListRow} from '../../components/ListGroup';
 import {ErrorNotice} from '../../components/Notice';
-import {OfflineBanner} from '../../components/OfflineBanner';
+import {hasQueryRefreshFailed, OfflineBanner} from '../../components/OfflineBanner';
 import {QueryContent} from '../../components/QueryStates';
 import {Screen} from '../../components/Screen';
 import {useFormatters} from '../../hooks/useLocale';
@@ -57,7 +57,7 @@ export function PasskeysScreen(): ReactElement {
                             onPress={creation.mutate}
                         />
                     }>
-                    <OfflineBanner hasRefreshFailed={query.isError} />
+                    <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
                     {passkeys.length === 0 ? (
                         <Hero
                             icon="account-key-outline"

@@ -25,7 +25,8 @@ export function ProfileScreen(): ReactElement {
     }
 
     return (
-        <Screen>
+        // A change of user scrolls back to the account card.
+        <Screen key={user?.id}>
             {!user && deletion.data && <AnnouncedNotice tone="success" message={t('profile.deletion.done')} />}
             <AccountCard />
             <PreferenceRows />

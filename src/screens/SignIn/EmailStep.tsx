@@ -4,6 +4,8 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
 import {Hero} from '../../components/Hero';
@@ -11,6 +13,7 @@ import {ErrorNotice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {TextLink} from '../../components/TextLink';
 import {useServices} from '../../hooks/useServices';
+import {colors, spacing} from '../../styles/theme';
 
 const emailFormSchema = codeRequestSchema.pick({email: true});
 
@@ -55,16 +58,30 @@ export function EmailStep({initialEmail, onCodeSent, onSignedIn}: EmailStepProps
             />
             <ErrorNotice error={codeRequest.error} />
             {adapters.passkeyAuthenticator.isSupported() && (
-                <Button
-                    variant="outline"
-                    icon="account-key-outline"
-                    label={t('signIn.passkey.signIn')}
-                    isLoading={passkeySignIn.isPending}
-                    onPress={signInWithPasskey}
-                />
+                <>
+                    <View style={styles.separator} aria-hidden>
+                        <View style={styles.line} />
+                        <AppText variant="caption" color={colors.secondaryText}>
+                            {t('signIn.or')}
+                        </AppText>
+                        <View style={styles.line} />
+                    </View>
+                    <Button
+                        variant="outline"
+                        icon="account-key-outline"
+                        label={t('signIn.passkey.signIn')}
+                        isLoading={passkeySignIn.isPending}
+                        onPress={signInWithPasskey}
+                    />
+                </>
             )}
             <ErrorNotice error={passkeySignIn.error} fallbackMessage={t('signIn.passkey.signInFailed')} />
             <TextLink label={t('signIn.privacy')} url={adapters.config.privacyUrl} />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    separator: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    line: {flex: 1, height: 1, backgroundColor: colors.border},
+});
