@@ -10,7 +10,7 @@ import {
     type TabId,
 } from '../../../src/definitions/screens';
 
-export interface MountedScreen extends ModalOptions {
+export interface StackScreen extends ModalOptions {
     componentId: string;
     /** A `TabId`, or an element of `modalStackIds`. */
     stackId: string;
@@ -23,24 +23,27 @@ export interface NavigationState {
     /** Null until the tabs are shown. */
     labels: NavigationLabels | null;
     selectedTabId: TabId;
+    /** The tabs that were never selected, whose screens are not yet mounted. */
+    detachedStackIds: string[];
     modalStackIds: string[];
     /** The screens of all stacks, each stack's from bottom to top. */
-    screens: MountedScreen[];
+    screens: StackScreen[];
     titlesByComponentId: Record<string, string>;
 }
 
 type ScreenLoaders<Id extends ScreenId = ScreenId> = {[Key in Id]?: () => ComponentType<ScreenInstanceProps<Key>>};
 
-export function findVisibleScreen({modalStackIds, screens, selectedTabId}: NavigationState): MountedScreen | undefined {
+export function findVisibleScreen({modalStackIds, screens, selectedTabId}: NavigationState): StackScreen | undefined {
     const visibleStackId = modalStackIds.at(-1) ?? selectedTabId;
     return screens.findLast(({stackId}) => stackId === visibleStackId);
 }
 
-/** Tabs, stacks and modals as state that `NavigatorView` renders. A tab mounts when it is first selected. */
+/** Tabs, stacks and modals as state that `NavigatorView` renders. */
 export class BrowserNavigator implements Navigator {
     readonly state = createStore<NavigationState>(() => ({
         labels: null,
         selectedTabId: TAB_IDS[0],
+        detachedStackIds: TAB_IDS.slice(1),
         modalStackIds: [],
         screens: [],
         titlesByComponentId: {},
@@ -69,13 +72,13 @@ export class BrowserNavigator implements Navigator {
         });
     }
 
-    getVisibleScreen(): MountedScreen | undefined {
+    getVisibleScreen(): StackScreen | undefined {
         return findVisibleScreen(this.state.getState());
     }
 
     async showTabs(labels: NavigationLabels): Promise<void> {
-        this.setLabels(labels);
-        this.selectTab(TAB_IDS[0]);
+        const screens = TAB_IDS.map(tabId => this.createScreen(tabId, TAB_ROOT_SCREENS[tabId], {}, tabId));
+        await this.commitState({labels, screens});
     }
 
     setLabels(labels: NavigationLabels): void {
@@ -83,11 +86,8 @@ export class BrowserNavigator implements Navigator {
     }
 
     selectTab(tabId: TabId): void {
-        if (!this.listScreens().some(({stackId}) => stackId === tabId)) {
-            const rootScreen = this.createScreen(tabId, TAB_ROOT_SCREENS[tabId], {}, tabId);
-            this.state.setState({screens: [...this.listScreens(), rootScreen]});
-        }
-        this.state.setState({selectedTabId: tabId});
+        const detachedStackIds = this.state.getState().detachedStackIds.filter(stackId => stackId !== tabId);
+        this.state.setState({selectedTabId: tabId, detachedStackIds});
     }
 
     setTitle(componentId: string, title: string): void {
@@ -142,18 +142,18 @@ export class BrowserNavigator implements Navigator {
         });
     }
 
-    private listScreens(): MountedScreen[] {
+    private listScreens(): StackScreen[] {
         return this.state.getState().screens;
     }
 
-    private listScreensExcept(removedScreens: MountedScreen[]): MountedScreen[] {
+    private listScreensExcept(removedScreens: StackScreen[]): StackScreen[] {
         return this.listScreens().filter(screen => !removedScreens.includes(screen));
     }
 
-    private getStack(componentId: string): MountedScreen[] {
+    private getStack(componentId: string): StackScreen[] {
         const member = this.listScreens().find(screen => screen.componentId === componentId);
         if (!member) {
-            throw new Error(`No mounted screen has componentId ${componentId}`);
+            throw new Error(`No screen has componentId ${componentId}`);
         }
         return this.listScreens().filter(({stackId}) => stackId === member.stackId);
     }
@@ -163,7 +163,7 @@ export class BrowserNavigator implements Navigator {
         screenId: Id,
         params: ScreenParams[Id],
         componentId: string = crypto.randomUUID(),
-    ): MountedScreen {
+    ): StackScreen {
         const ScreenComponent = this.screenLoaders[screenId]?.();
         if (!ScreenComponent) {
             throw new Error(`screenId ${screenId} is not registered`);

@@ -8,7 +8,7 @@ import myToursIconUrl from '../../../assets/icons/my-tours@3x.png?url';
 import profileIconUrl from '../../../assets/icons/profile@3x.png?url';
 import type {NavigationLabels} from '../../../src/adapters/Navigator';
 import {TAB_IDS, type TabId} from '../../../src/definitions/screens';
-import {findVisibleScreen, type BrowserNavigator, type MountedScreen} from './BrowserNavigator';
+import {findVisibleScreen, type BrowserNavigator, type StackScreen} from './BrowserNavigator';
 
 const TAB_ICON_URLS: Record<TabId, string> = {
     explore: exploreIconUrl,
@@ -20,10 +20,10 @@ const TAB_ICON_URLS: Record<TabId, string> = {
 interface BarProps {
     navigator: BrowserNavigator;
     labels: NavigationLabels;
-    screen: MountedScreen;
+    screen: StackScreen;
 }
 
-function isTabRoot({componentId, stackId}: MountedScreen): boolean {
+function isTabRoot({componentId, stackId}: StackScreen): boolean {
     return componentId === stackId;
 }
 
@@ -70,12 +70,13 @@ function TabBar({navigator, labels, screen}: BarProps): ReactElement {
 
 /** A covered screen stays mounted and keeps its scroll position. */
 export function NavigatorView({navigator}: {navigator: BrowserNavigator}): ReactElement[] | null {
-    const {labels, screens} = useStore(navigator.state);
+    const {detachedStackIds, labels, screens} = useStore(navigator.state);
     const visibleScreen = useStore(navigator.state, findVisibleScreen);
     if (!labels) {
         return null;
     }
-    return screens.map(screen => (
+    const mountedScreens = screens.filter(({stackId}) => !detachedStackIds.includes(stackId));
+    return mountedScreens.map(screen => (
         <section
             key={screen.componentId}
             className={screen.isFullScreen ? 'screen full-screen' : 'screen'}
