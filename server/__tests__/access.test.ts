@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {buildServer} from '../src/buildServer';
 import {listAudioIds} from '../src/modules/tours/stopQueries';
+import {listRoutes} from './support/listRoutes';
 import {setUpTestServer} from './support/TestServer';
 import {MS_PER_MINUTE} from './support/time';
 
@@ -31,20 +31,14 @@ const PUBLIC_ROUTES = [
     'POST /webhooks/stripe',
 ];
 
-/** Calls every registered route under `urlPrefix` without a body, and returns each route's status. */
+/** Calls every route under `urlPrefix` without a body, and returns each route's status. */
 async function callEveryRoute(client, urlPrefix = '/') {
-    const routes = [];
-    const apiServer = buildServer(server.services);
-    apiServer.addHook('onRoute', ({method, url}) => routes.push(...[method].flat().map(name => ({method: name, url}))));
-    await apiServer.ready();
-    await apiServer.close();
+    const routes = (await listRoutes(server.services)).filter(({url}) => url.startsWith(urlPrefix));
     return Promise.all(
-        routes
-            .filter(({method, url}) => method !== 'HEAD' && url.startsWith(urlPrefix))
-            .map(async ({method, url}) => {
-                const {status} = await client.sendRequest({method, url: url.replace(/:\w+|\*/g, randomUUID())});
-                return {route: `${method} ${url}`, status};
-            }),
+        routes.map(async ({method, url}) => {
+            const {status} = await client.sendRequest({method, url: url.replace(/:\w+|\*/g, randomUUID())});
+            return {route: `${method} ${url}`, status};
+        }),
     );
 }
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 import {gunzipSync} from 'node:zlib';
 import {insertShop} from '../../dev/testing/seedFixture';
 import {AvailabilityEntity, ShopClosureEntity} from '../src/entities';
@@ -79,6 +80,18 @@ describe('GET /tours', () => {
         await runInParallel(20, () => server.visitor.get('/tours'));
 
         expect(listTours).toHaveBeenCalledTimes(1);
+    });
+
+    it('answers, and does not cache, a load that an operator change interrupts', async () => {
+        jest.spyOn(server.services.catalogue, 'listTours').mockImplementationOnce(async () => {
+            await setImmediate();
+            server.services.catalogueCache.clearEntries();
+            return [];
+        });
+
+        const responses = [await server.visitor.get('/tours'), await server.visitor.get('/tours')];
+
+        expect([responses[0].body, responses[1].body[0]?.id]).toEqual([[], server.tour.id]);
     });
 
     it('shows a change that another process made', async () => {

@@ -2,6 +2,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {buildServer} from '../src/buildServer';
 import {ApiClient} from './support/ApiClient';
+import {listRoutes} from './support/listRoutes';
 import {createEmailAddress, setUpTestServer} from './support/TestServer';
 
 const server = setUpTestServer();
@@ -131,6 +132,17 @@ describe('health checks', () => {
 });
 
 describe('GET /openapi.json', () => {
+    it('lists every route except the static files', async () => {
+        const routes = await listRoutes(server.services);
+
+        const {paths} = (await server.visitor.get('/openapi.json')).body;
+
+        const unlistedRoutes = routes.filter(
+            ({method, url}) => !paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()],
+        );
+        expect(unlistedRoutes.map(({url}) => url).sort()).toEqual(['/admin', '/admin/*', '/maps/*', '/media/*']);
+    });
+
     it("describes a route's body, response and authentication", async () => {
         const {paths} = (await server.visitor.get('/openapi.json')).body;
 

@@ -60,6 +60,25 @@ describe('JobRunner', () => {
         expect(run).toHaveBeenCalledTimes(2);
     });
 
+    it('runs the job again after its connection to MySQL is killed', async () => {
+        const createQueryRunner = jest.spyOn(dataSources[1], 'createQueryRunner');
+        const run = jest
+            .fn(async () => {})
+            .mockImplementationOnce(async () => {
+                const lockHolder = createQueryRunner.mock.results.at(-1).value;
+                const [{connectionId}] = await lockHolder.query('SELECT CONNECTION_ID() AS connectionId');
+                await server.queryRows('KILL ?', [Number(connectionId)]);
+            });
+        const [, runner] = createRunners(1, run);
+
+        await runner.startJobs();
+        await waitUntil(() => run.mock.calls.length > 1);
+        await runner.stopJobs();
+
+        await expect(run.mock.results[0].value).resolves.toBeUndefined();
+        expect(run.mock.calls.length).toBeGreaterThan(1);
+    });
+
     it('logs a failure and keeps running the job', async () => {
         const run = jest.fn(async () => {}).mockRejectedValueOnce(new Error('Deadlock found'));
         const [runner] = createRunners(1, run);

@@ -8,7 +8,7 @@ export function createJobs(services: Services): Job[] {
     return [
         {name: 'sendPendingEmails', intervalMs: 1000, run: () => outbox.sendPendingEmails()},
         {name: 'submitPendingRefunds', intervalMs: 2000, run: () => refunds.submitPendingRefunds()},
-        {name: 'cancelUnpaidBookings', intervalMs: 10_000, run: () => payments.cancelUnpaidBookings()},
+        {name: 'cancelUnpaidBookings', intervalMs: 2000, run: () => payments.cancelUnpaidBookings()},
         {
             name: 'deleteExpiredRecords',
             intervalMs: MS_PER_HOUR,

@@ -122,7 +122,7 @@ export class RefundService {
         } catch (error) {
             this.logger.warn({err: error, refundId: refund.id}, 'refund submission failed');
             const refusalReason = findRefusalReason(error);
-            if (refusalReason) {
+            if (refusalReason && refund.refundRef === null) {
                 await this.recordFailure(refund, refusalReason);
             }
         }
