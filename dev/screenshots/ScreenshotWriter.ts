@@ -7,6 +7,11 @@ const STABLE_DURATION_MS = 150;
 const STABILITY_TIMEOUT_MS = 20_000;
 const MAX_HEIGHT = 8000;
 
+/** Audio stays open during playback, and a stand-in may never read the response of a dev route. */
+function affectsRendering(request: Request): boolean {
+    return request.resourceType() !== 'media' && !request.url().includes('/dev/');
+}
+
 export class ScreenshotWriter {
     readonly writtenPaths: string[] = [];
     private readonly pendingRequests = new Set<Request>();
@@ -15,8 +20,7 @@ export class ScreenshotWriter {
         private readonly page: Page,
         private readonly outputDirectory: string,
     ) {
-        // An audio request stays open during playback.
-        page.on('request', request => request.resourceType() !== 'media' && this.pendingRequests.add(request));
+        page.on('request', request => affectsRendering(request) && this.pendingRequests.add(request));
         page.on('requestfinished', request => this.pendingRequests.delete(request));
         page.on('requestfailed', request => this.pendingRequests.delete(request));
         page.on('framenavigated', () => this.pendingRequests.clear());

@@ -4,8 +4,7 @@ import type {CleanupStack} from '../CleanupStack';
 import {createPreviewConfig} from '../preview/server/createPreviewConfig';
 import {importVite} from '../preview/server/importVite';
 import {startDevServer, type DevServer} from '../server';
-import {DEFAULT_TEST_NOW} from '../testing/createTemporaryApi';
-import {createTemporaryStorage} from '../testing/createTemporaryStorage';
+import {createTemporaryServerOptions} from '../testing/createTemporaryServerOptions';
 
 export interface BuiltPreview {
     server: DevServer;
@@ -14,20 +13,14 @@ export interface BuiltPreview {
 
 /** Starts a seeded server on free ports. Every scenario loads the app anew, so it is bundled first. */
 export async function startBuiltPreview(cleanups: CleanupStack): Promise<BuiltPreview> {
-    const storage = await createTemporaryStorage(cleanups);
-    const server = await startDevServer({
-        ...storage,
-        host: '127.0.0.1',
-        apiPort: 0,
-        inboxPort: 0,
-        now: DEFAULT_TEST_NOW,
-    });
+    const serverOptions = await createTemporaryServerOptions(cleanups);
+    const server = await startDevServer(serverOptions);
     cleanups.addCleanup(server.stopServer);
 
     const config: InlineConfig = {
         ...createPreviewConfig({apiUrl: server.apiUrl}),
         logLevel: 'error',
-        build: {outDir: join(storage.dataDirectory, 'preview')},
+        build: {outDir: join(serverOptions.dataDirectory, 'preview')},
         preview: {host: '127.0.0.1', port: 0},
     };
     const {build, preview} = await importVite();
