@@ -5,6 +5,7 @@ import {PROJECT_ROOT} from './projectRoot';
 
 const ICON_NAMES = ['explore', 'my-tours', 'blog', 'profile', 'close'];
 const ICON_SIZE = 24;
+const IN_APP_MARK_SIZE = 88;
 const LAUNCH_MARK_SIZE = 160;
 const PRIMARY_COLOR = '#8C2331';
 const SCALE_BY_SUFFIX = {'': 1, '@2x': 2, '@3x': 3};
@@ -28,6 +29,10 @@ async function renderMark(markSizePx: number, canvasSizePx: number, background =
     );
 }
 
+function renderAppIcon(sizePx: number): Promise<Sharp> {
+    return renderMark(Math.round(sizePx * 0.8), sizePx, PRIMARY_COLOR);
+}
+
 async function writePng(image: Sharp, relativePath: string): Promise<void> {
     const outputPath = path.join(PROJECT_ROOT, relativePath);
     await mkdir(path.dirname(outputPath), {recursive: true});
@@ -42,9 +47,15 @@ async function writeNavigationIcons(): Promise<void> {
     }
 }
 
+async function writeInAppMark(): Promise<void> {
+    for (const [suffix, scale] of Object.entries(SCALE_BY_SUFFIX)) {
+        await writePng(await renderAppIcon(IN_APP_MARK_SIZE * scale), `assets/icons/mark${suffix}.png`);
+    }
+}
+
 async function writeIosImages(): Promise<void> {
     // The App Store rejects an icon with an alpha channel.
-    const appIcon = await renderMark(820, 1024, PRIMARY_COLOR);
+    const appIcon = await renderAppIcon(1024);
     await writePng(appIcon.removeAlpha(), `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`);
     for (const [suffix, scale] of Object.entries(SCALE_BY_SUFFIX)) {
         const launchMark = renderSvg('mark', LAUNCH_MARK_SIZE * scale);
@@ -56,7 +67,7 @@ async function writeAndroidImages(): Promise<void> {
     for (const [density, scale] of Object.entries(SCALE_BY_DENSITY)) {
         const mipmapDirectory = `${ANDROID_RESOURCES}/mipmap-${density}`;
         const drawableDirectory = `${ANDROID_RESOURCES}/drawable-${density}`;
-        await writePng(await renderMark(38 * scale, 48 * scale, PRIMARY_COLOR), `${mipmapDirectory}/ic_launcher.png`);
+        await writePng(await renderAppIcon(48 * scale), `${mipmapDirectory}/ic_launcher.png`);
         // A launcher may crop an adaptive icon's 108 dp layer to a circle of 66 dp.
         await writePng(await renderMark(60 * scale, 108 * scale), `${mipmapDirectory}/ic_launcher_foreground.png`);
         await writePng(renderSvg('mark', LAUNCH_MARK_SIZE * scale), `${drawableDirectory}/launch_mark.png`);
@@ -65,4 +76,4 @@ async function writeAndroidImages(): Promise<void> {
     }
 }
 
-void Promise.all([writeNavigationIcons(), writeIosImages(), writeAndroidImages()]);
+void Promise.all([writeNavigationIcons(), writeInAppMark(), writeIosImages(), writeAndroidImages()]);
