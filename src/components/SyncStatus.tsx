@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import type {SyncState} from '../entities/StoredStopProgress';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {useServices} from '../hooks/useServices';
 import {useSignInAction} from '../hooks/useSignInAction';
 import {colors} from '../styles/theme';
-import {hasErrorCode} from '../utils/AppError';
 import {IconText} from './IconText';
 import {Notice} from './Notice';
 
@@ -21,12 +21,12 @@ export function SyncStatus({syncState}: {syncState: SyncState}): ReactElement {
     );
 }
 
-/** Offers sign-in after a 401 on background sync or, with `refreshError`, on the screen's own refresh. */
-export function SignInBanner({refreshError}: {refreshError?: unknown}): ReactElement | null {
+/** Offers sign-in after a 401 in the background, without covering the screen. */
+export function SignInBanner(): ReactElement | null {
     const {t} = useTranslation();
     const signInAction = useSignInAction();
-    const isSyncRefused = useStore(useServices().sync.state, state => state.status === 'sign_in_required');
-    if (!isSyncRefused && !hasErrorCode(refreshError, 'unauthorized')) {
+    const isSignInRequired = useStore(useServices().sync.state, state => state.status === 'sign_in_required');
+    if (!useIsOnline() || !isSignInRequired) {
         return null;
     }
     return (

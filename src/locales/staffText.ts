@@ -7,6 +7,6 @@ export const staffText = {
     formatAge: (ageMin: number): string => `Validé il y a ${ageMin}\u00a0min`,
     formatReopenedAge: (ageMin: number): string =>
         ageMin === 0 ? 'Réaffiché · validé à l’instant' : `Réaffiché · validé il y a ${ageMin}\u00a0min`,
-    allergyIntroduction: 'Bonjour, je suis allergique à\u00a0:',
+    allergyIntroduction: 'Bonjour, j’ai une allergie alimentaire\u00a0:',
     allergyQuestion: 'Cette dégustation en contient-elle, même sous forme de traces\u00a0? Merci\u00a0!',
 };

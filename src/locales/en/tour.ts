@@ -66,7 +66,8 @@ export const tour = {
         contains: 'Contains: {{allergens}}',
         mayContain: 'May contain: {{allergens}}',
         noAllergens: 'Contains none of the 14 main allergens',
-        instructions: 'Redeem at the counter. It works once.',
+        allergenSummary: 'Allergens: {{allergens}}',
+        swipeHint: 'At the counter, once only',
         confirmMessage: 'Redeem at the counter, then show your screen. This can’t be undone.',
         confirmClosedShop:
             'This shop is usually closed now. Redeem only if you are being served: this can’t be undone.',
@@ -76,10 +77,10 @@ export const tour = {
         tapSticker: 'Tap the sticker',
         cancelScan: 'Stop scanning',
         enableNfc: 'Turn on NFC',
-        scanPrompt: 'Hold your phone against the Miette sticker on the counter.',
+        scanPrompt: 'Hold your phone against the sticker.',
         scanErrors: {
             other_stop: 'This sticker belongs to another stop',
-            unknown: 'This sticker isn’t part of your tour. You can swipe instead.',
+            unknown: 'This sticker isn’t part of your tour. Swipe instead.',
             failed: 'We couldn’t read the sticker. Try again, or swipe.',
         },
         showAgain: 'Show voucher again',

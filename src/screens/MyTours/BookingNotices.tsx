@@ -13,6 +13,7 @@ import {AllergyWarning} from '../../components/AllergyWarning';
 import {Notice} from '../../components/Notice';
 import type {LocalBooking} from '../../entities/LocalBooking';
 import {useFormatters, useLocale} from '../../hooks/useLocale';
+import {formatAllergens} from '../../utils/formatAllergens';
 
 interface BookingNoticesProps {
     booking: LocalBooking;
@@ -21,11 +22,9 @@ interface BookingNoticesProps {
 
 function AddedAllergensNotice({booking}: {booking: LocalBooking}): ReactElement | null {
     const {t} = useTranslation();
-    const names = listUnacknowledgedAllergens(booking.tour.allergens, booking.acknowledgedAllergens).map(allergen =>
-        t(`common.allergens.${allergen}`),
-    );
-    return names.length === 0 ? null : (
-        <Notice tone="error" message={t('myTours.detail.allergensAdded', {allergens: names.join(', ')})} />
+    const allergens = listUnacknowledgedAllergens(booking.tour.allergens, booking.acknowledgedAllergens);
+    return allergens.length === 0 ? null : (
+        <Notice tone="error" message={t('myTours.detail.allergensAdded', {allergens: formatAllergens(t, allergens)})} />
     );
 }
 

@@ -81,7 +81,7 @@ function BookingList(): ReactElement {
             header={
                 <>
                     <OfflineBanner hasRefreshFailed={pages.error !== null && !isUnauthorized} />
-                    <SignInBanner refreshError={pages.error} />
+                    <SignInBanner />
                 </>
             }
             footer={

@@ -76,7 +76,7 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
                     <TextSection title={t('tour.stop.visitInfo')} text={stop.heritage.visitInfo} />
                 </>
             )}
-            {stop.weeklyHours.length > 0 && <WeeklyHours schedule={stop} timezone={timezone} now={now} />}
+            {stop.weeklyHours.length > 0 && <WeeklyHours schedule={stop} tour={booking.tour} now={now} />}
         </Screen>
     );
 }

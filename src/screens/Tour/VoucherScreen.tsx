@@ -38,15 +38,18 @@ function VoucherContent({voucher, isReopened}: {voucher: Voucher; isReopened: bo
     const now = useNow(MS_PER_SECOND);
     const {booking, stop, redeemedAt} = voucher;
     const {timezone} = booking.tour;
+    // Sync replaces `redeemedAt` when another phone redeemed first, and that phone has shown the voucher too.
+    const [initialRedeemedAt] = useState(redeemedAt);
+    const isRepeat = isReopened || redeemedAt !== initialRedeemedAt;
     const summaryLines = [
         stop.tastingText?.[locale],
         `${t('common.people', {count: booking.partySize})} · ${t('tour.stop.redeemedAt', {time: getLocalTime(redeemedAt, timezone)})}`,
-        isReopened && t('tour.voucher.shownAgain', {minutes: calculateVoucherAgeMin(redeemedAt, now)}),
+        isRepeat && t('tour.voucher.shownAgain', {minutes: calculateVoucherAgeMin(redeemedAt, now)}),
     ];
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <VoucherHeader now={now} tour={booking.tour} />
-            <StaffBlock voucher={voucher} isReopened={isReopened} now={now} />
+            <StaffBlock voucher={voucher} isReopened={isRepeat} now={now} />
             <View>
                 <AppText variant="strong" color={colors.onPrimary} style={styles.summary}>
                     {t('tour.voucher.instructions')}

@@ -8,15 +8,15 @@ import {
 } from '@miette/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
+import {FormTextField} from '../../../components/FormTextField';
 import {ErrorNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {StarRatingInput} from '../../../components/StarRating';
-import {TextField} from '../../../components/TextField';
 import type {LocalBooking} from '../../../entities/LocalBooking';
 import {useFormDraft} from '../../../hooks/useFormDraft';
 import {useServices} from '../../../hooks/useServices';
@@ -32,8 +32,7 @@ export function ReviewForm({booking, children}: {booking: LocalBooking; children
     });
     const {control} = form;
     const rating = useController({control, name: 'rating'});
-    const text = useController({control, name: 'text'});
-    const author = useController({control, name: 'authorDisplay'});
+    const characterCount = countCharacters(useWatch({control, name: 'text'}) ?? '');
     const {clearDraft} = useFormDraft(form, `review.${booking.id}`);
     const submission = useMutation({
         mutationFn: (request: ReviewRequest) => sync.queueSubmission({type: 'review', request}),
@@ -63,28 +62,23 @@ export function ReviewForm({booking, children}: {booking: LocalBooking; children
                 />
                 <FieldError message={rating.fieldState.error && t('tour.review.errors.rating')} />
             </Section>
-            <TextField
+            <FormTextField
                 multiline
+                control={control}
+                name="text"
                 label={t('tour.review.text')}
-                value={text.field.value}
-                onChangeText={text.field.onChange}
-                hint={t('tour.review.characterCount', {
-                    characterCount: countCharacters(text.field.value ?? ''),
-                    maxLength: MAX_REVIEW_LENGTH,
-                })}
-                errorMessage={text.fieldState.error && t('tour.review.errors.text', {maxLength: MAX_REVIEW_LENGTH})}
+                hint={t('tour.review.characterCount', {characterCount, maxLength: MAX_REVIEW_LENGTH})}
+                invalidMessage={t('tour.review.errors.text', {maxLength: MAX_REVIEW_LENGTH})}
             />
-            <TextField
+            <FormTextField
+                control={control}
+                name="authorDisplay"
                 label={t('tour.review.author')}
-                value={author.field.value}
-                onChangeText={author.field.onChange}
                 autoCapitalize="words"
                 autoComplete="given-name"
                 returnKeyType="done"
                 hint={t('tour.review.authorHint')}
-                errorMessage={
-                    author.fieldState.error && t('tour.review.errors.author', {maxLength: MAX_AUTHOR_DISPLAY_LENGTH})
-                }
+                invalidMessage={t('tour.review.errors.author', {maxLength: MAX_AUTHOR_DISPLAY_LENGTH})}
             />
         </Screen>
     );

@@ -33,6 +33,6 @@ export function MapPanel({syncState, children, action}: MapPanelProps): ReactEle
 
 const styles = StyleSheet.create({
     panel: {maxHeight: '58%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border},
-    content: {paddingHorizontal: spacing.md, paddingTop: spacing.md, gap: spacing.sm},
-    action: {paddingHorizontal: spacing.md, paddingTop: spacing.sm},
+    content: {paddingHorizontal: spacing.md, paddingTop: spacing.md, gap: spacing.sm + spacing.xs},
+    action: {paddingHorizontal: spacing.md, paddingTop: spacing.sm + spacing.xs},
 });

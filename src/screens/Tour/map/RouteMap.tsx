@@ -29,7 +29,7 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
         () => (nextStop ? getLegPolyline(routeIndex, stops.indexOf(nextStop)) : []),
         [nextStop, routeIndex, stops],
     );
-    const {cameraPoints, recentreMap, showWholeRoute} = useMapCamera(route.polyline, currentLeg, nextStop);
+    const {cameraPoints, recentreMap, refitCamera, showWholeRoute} = useMapCamera(route.polyline, currentLeg, nextStop);
 
     function createMarker(stop: Stop): MapMarker {
         const isDone = findStopProgress(booking.progress, stop.id) !== null;
@@ -43,7 +43,7 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
     }
 
     return (
-        <View style={styles.map}>
+        <View style={styles.map} onLayout={refitCamera}>
             <adapters.MapView
                 styleJson={styleJson}
                 route={route.polyline}

@@ -16,7 +16,7 @@ export function StopPin({order, label, isDone, isNext}: StopPinProps): ReactElem
             <View style={[styles.pin, isDone && styles.done, isNext && styles.next]}>
                 <AppText
                     variant={isNext ? 'strong' : 'caption'}
-                    color={isDone ? colors.secondaryText : colors.onPrimary}
+                    color={colors.onPrimary}
                     maxFontSizeMultiplier={1}
                     style={styles.order}>
                     {order}
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
         borderColor: colors.card,
         backgroundColor: colors.primary,
     },
-    done: {borderWidth: 1, borderColor: colors.secondaryText, backgroundColor: colors.disabled},
+    done: {width: 24, height: 24, backgroundColor: colors.secondaryText},
     next: {width: 42, height: 42, borderWidth: 4, borderColor: colors.accent},
     order: {fontWeight: '700'},
 });

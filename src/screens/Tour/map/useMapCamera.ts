@@ -7,6 +7,8 @@ interface MapCamera {
     /** Frames the customer's position together with the current leg. */
     recentreMap(): void;
     showWholeRoute(): void;
+    /** Frames the same points again, which keeps them in view when the panel below the map grows. */
+    refitCamera(): void;
 }
 
 /** Frames the leg to `nextStop`, or the whole `route` without one, until a button asks for something else. */
@@ -18,13 +20,16 @@ export function useMapCamera(route: Polyline, currentLeg: Polyline, nextStop: St
     );
     // An override lasts until the next stop changes. The tour begins with one, as an overview.
     const [override, setOverride] = useState(nextStop?.order === 1 ? {defaultPoints, points: route} : null);
+    const cameraPoints = override?.defaultPoints === defaultPoints ? override.points : defaultPoints;
+    // The map moves only when the array's identity changes.
+    const framePoints = (points: Polyline): void => setOverride({defaultPoints, points: [...points]});
     return {
-        cameraPoints: override?.defaultPoints === defaultPoints ? override.points : defaultPoints,
+        cameraPoints,
         recentreMap() {
             const position = positionSource.getPosition();
-            const positionPoints: Polyline = position ? [[position.lat, position.lng]] : [];
-            setOverride({defaultPoints, points: [...defaultPoints, ...positionPoints]});
+            framePoints(position ? [...defaultPoints, [position.lat, position.lng]] : defaultPoints);
         },
-        showWholeRoute: () => setOverride({defaultPoints, points: [...route]}),
+        showWholeRoute: () => framePoints(route),
+        refitCamera: () => framePoints(cameraPoints),
     };
 }

@@ -93,7 +93,7 @@ export function NarrationCard(narrationProps: NarrationProps): ReactElement {
     const [isTranscriptShown, setIsTranscriptShown] = useState(false);
     const transcript = narrationProps.stop.transcript?.[locale];
     return (
-        <Card>
+        <Card style={Boolean(transcript) && !isTranscriptShown && styles.collapsedCard}>
             <NarrationPlayer {...narrationProps} />
             {transcript ? (
                 <Button
@@ -109,6 +109,7 @@ export function NarrationCard(narrationProps: NarrationProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    collapsedCard: {paddingBottom: spacing.xs},
     player: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     track: {flex: 1, gap: spacing.xs},
     time: {fontVariant: ['tabular-nums']},

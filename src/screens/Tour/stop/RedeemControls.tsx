@@ -1,4 +1,4 @@
-import {getStopOpeningState, isShopClosed, type RedemptionMethod} from '@miette/domain';
+import {getStopOpeningState, isShopClosed, listAllergens, type RedemptionMethod, type Stop} from '@miette/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,8 +6,10 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {AnnouncedNotice, ErrorNotice} from '../../../components/Notice';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useServices} from '../../../hooks/useServices';
 import {colors} from '../../../styles/theme';
+import {formatAllergens} from '../../../utils/formatAllergens';
 import type {StopProps} from '../TourGate';
 import {SwipeControl} from './SwipeControl';
 import {useStickerScan, type StickerScanner} from './useStickerScan';
@@ -22,33 +24,48 @@ function StickerButton({availability, isScanning, startScan}: StickerScanner): R
     }
     switch (availability) {
         case 'available':
-            return <Button variant="outline" icon="nfc-tap" label={t('tour.redeem.tapSticker')} onPress={startScan} />;
+            return (
+                <Button
+                    variant="outline"
+                    icon="contactless-payment"
+                    label={t('tour.redeem.tapSticker')}
+                    onPress={startScan}
+                />
+            );
         case 'disabled':
             return (
-                <Button variant="outline" icon="nfc-tap" label={t('tour.redeem.enableNfc')} onPress={openNfcSettings} />
+                <Button
+                    variant="outline"
+                    icon="contactless-payment"
+                    label={t('tour.redeem.enableNfc')}
+                    onPress={openNfcSettings}
+                />
             );
         case 'unsupported':
             return null;
     }
 }
 
-function ScanMessage({isScanning, scanError}: StickerScanner): ReactElement {
+/** Keeps the allergens in view beside the swipe. At a large text size it would cover the tasting's own card. */
+function AllergenSummary({stop}: {stop: Stop}): ReactElement | null {
     const {t} = useTranslation();
-    const errorMessage = scanError && t(`tour.redeem.scanErrors.${scanError}`);
-    const message = isScanning ? t('tour.redeem.scanPrompt') : errorMessage;
-    if (message) {
-        return (
-            <AnnouncedNotice
-                tone={isScanning ? 'warning' : 'error'}
-                icon={isScanning ? 'nfc-tap' : undefined}
-                message={message}
-            />
-        );
+    const allergens = listAllergens([stop]);
+    if (useHasLargeText() || allergens.length === 0) {
+        return null;
     }
     return (
-        <AppText variant="caption" color={colors.secondaryText} style={styles.instructions}>
-            {t('tour.redeem.instructions')}
+        <AppText variant="caption" style={styles.allergens}>
+            {t('tour.redeem.allergenSummary', {allergens: formatAllergens(t, allergens)})}
         </AppText>
+    );
+}
+
+function ScanMessage({isScanning, scanError}: StickerScanner): ReactElement {
+    const {t} = useTranslation();
+    return isScanning ? (
+        <AnnouncedNotice tone="warning" icon="contactless-payment" message={t('tour.redeem.scanPrompt')} />
+    ) : (
+        <AnnouncedNotice tone="error" message={scanError && t(`tour.redeem.scanErrors.${scanError}`)} />
     );
 }
 
@@ -85,10 +102,12 @@ export function RedeemControls({booking, content, stop, onRedeemed}: StopProps &
 
     return (
         <>
+            <AllergenSummary stop={stop} />
             {redemption.error ? <ErrorNotice error={redemption.error} /> : <ScanMessage {...scanner} />}
             <StickerButton {...scanner} />
             <SwipeControl
                 label={t('tour.redeem.swipe')}
+                hint={t('tour.redeem.swipeHint')}
                 actionLabel={t('tour.redeem.confirm')}
                 isDisabled={redemption.isPending}
                 onSwipe={handleSwipe}
@@ -99,5 +118,5 @@ export function RedeemControls({booking, content, stop, onRedeemed}: StopProps &
 }
 
 const styles = StyleSheet.create({
-    instructions: {textAlign: 'center'},
+    allergens: {textAlign: 'center'},
 });

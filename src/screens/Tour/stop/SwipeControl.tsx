@@ -10,6 +10,7 @@ const MIN_TRAVEL_FRACTION = 0.8;
 
 interface SwipeControlProps {
     label: string;
+    hint: string;
     /** Names the screen-reader action. */
     actionLabel: string;
     isDisabled: boolean;
@@ -20,7 +21,14 @@ interface SwipeControlProps {
 }
 
 /** Place it outside any scroll view, so that no scroll gesture reaches it. */
-export function SwipeControl({label, actionLabel, isDisabled, onSwipe, onActivate}: SwipeControlProps): ReactElement {
+export function SwipeControl({
+    label,
+    hint,
+    actionLabel,
+    isDisabled,
+    onSwipe,
+    onActivate,
+}: SwipeControlProps): ReactElement {
     const [offsetX] = useState(() => new Animated.Value(0));
     const [maxOffsetX, setMaxOffsetX] = useState(0);
     const origin = useRef({pageX: 0, pageY: 0});
@@ -56,6 +64,7 @@ export function SwipeControl({label, actionLabel, isDisabled, onSwipe, onActivat
             accessible
             role="button"
             aria-label={label}
+            accessibilityHint={hint}
             aria-disabled={isDisabled}
             // A double tap is the `activate` action in TalkBack, and `onAccessibilityTap` in VoiceOver.
             accessibilityActions={[{name: 'activate', label: actionLabel}]}
@@ -66,6 +75,9 @@ export function SwipeControl({label, actionLabel, isDisabled, onSwipe, onActivat
             <Animated.View style={{opacity: labelOpacity}}>
                 <AppText variant="strong" color={colors.onPrimary} style={styles.label}>
                     {label}
+                </AppText>
+                <AppText variant="caption" color={colors.primaryTint} maxFontSizeMultiplier={1.2} style={styles.label}>
+                    {hint}
                 </AppText>
             </Animated.View>
             <Animated.View

@@ -1,4 +1,4 @@
-import {getAllergenLists, type Allergen, type Stop} from '@miette/domain';
+import {getAllergenLists, type Stop} from '@miette/domain';
 import {Divider} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,14 +9,13 @@ import {IconText} from '../../../components/IconText';
 import {useLocale} from '../../../hooks/useLocale';
 import {useNavigation} from '../../../hooks/useNavigation';
 import {colors} from '../../../styles/theme';
+import {formatAllergens} from '../../../utils/formatAllergens';
 
 export function TastingCard({stop, partySize}: {stop: Stop; partySize: number}): ReactElement {
     const {t} = useTranslation();
     const locale = useLocale();
     const {pushScreen} = useNavigation();
     const {contains, mayContain} = getAllergenLists(stop.allergens);
-    const joinNames = (allergens: Allergen[]): string =>
-        allergens.map(allergen => t(`common.allergens.${allergen}`)).join(', ');
     return (
         <Card>
             <AppText variant="overline" role="heading" color={colors.secondaryText}>
@@ -27,13 +26,15 @@ export function TastingCard({stop, partySize}: {stop: Stop; partySize: number}):
             <Divider />
             {stop.allergens === 'none' && <AppText>{t('tour.redeem.noAllergens')}</AppText>}
             {contains.length > 0 && (
-                <AppText variant="strong">{t('tour.redeem.contains', {allergens: joinNames(contains)})}</AppText>
+                <AppText variant="strong">
+                    {t('tour.redeem.contains', {allergens: formatAllergens(t, contains)})}
+                </AppText>
             )}
             {mayContain.length > 0 && (
-                <AppText>{t('tour.redeem.mayContain', {allergens: joinNames(mayContain)})}</AppText>
+                <AppText>{t('tour.redeem.mayContain', {allergens: formatAllergens(t, mayContain)})}</AppText>
             )}
             <Button
-                variant="clear"
+                variant="outline"
                 icon="card-account-details-outline"
                 label={t('tour.allergyCard.title')}
                 onPress={() => pushScreen('Tour/AllergyCard', {})}

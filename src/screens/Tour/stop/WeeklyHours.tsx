@@ -4,6 +4,7 @@ import {
     listRangesOnWeekday,
     type OpeningRange,
     type OpeningSchedule,
+    type Tour,
 } from '@miette/domain';
 import {Divider} from '@rneui/themed';
 import type {ReactElement} from 'react';
@@ -13,7 +14,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';
 import {useFormatters} from '../../../hooks/useLocale';
-import {spacing} from '../../../styles/theme';
+import {colors, spacing} from '../../../styles/theme';
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
@@ -41,20 +42,23 @@ function HoursRow({label, ranges, isToday}: HoursRowProps): ReactElement {
 
 interface WeeklyHoursProps {
     schedule: OpeningSchedule;
-    timezone: string;
+    tour: Tour;
     now: Date;
 }
 
-export function WeeklyHours({schedule, timezone, now}: WeeklyHoursProps): ReactElement {
+export function WeeklyHours({schedule, tour, now}: WeeklyHoursProps): ReactElement {
     const {t} = useTranslation();
     const {formatWeekday} = useFormatters();
     return (
         <Section title={t('tour.hours.title')}>
+            <AppText variant="caption" color={colors.secondaryText}>
+                {t('common.cityTime', {city: tour.city})}
+            </AppText>
             <Card>
                 <HoursRow
                     isToday
                     label={t('tour.hours.today')}
-                    ranges={listRangesOnDate(schedule, getLocalDate(now, timezone))}
+                    ranges={listRangesOnDate(schedule, getLocalDate(now, tour.timezone))}
                 />
                 <Divider />
                 {DAYS_FROM_MONDAY.map(day => (
