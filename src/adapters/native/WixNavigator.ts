@@ -15,7 +15,7 @@ import {
 
 export class WixNavigator implements Navigator {
     private closeLabel = '';
-    private readonly openingScreenIds = new Set<ScreenId>();
+    private readonly pendingCommandKeys = new Set<string>();
 
     registerScreen<Id extends ScreenId>(
         screenId: Id,
@@ -46,6 +46,8 @@ export class WixNavigator implements Navigator {
 
     async showTabs(labels: NavigationLabels): Promise<void> {
         this.setButtonLabels(labels);
+        // A command that was running when Android destroyed the previous activity never settles.
+        this.pendingCommandKeys.clear();
         await Navigation.setRoot(createTabsLayout(labels));
     }
 
@@ -65,7 +67,7 @@ export class WixNavigator implements Navigator {
     }
 
     pushScreen<Id extends ScreenId>(componentId: string, screenId: Id, params: ScreenParams[Id]): Promise<void> {
-        return this.openOnce(screenId, () => Navigation.push(componentId, createScreenLayout(screenId, params)));
+        return this.runCommandOnce(screenId, () => Navigation.push(componentId, createScreenLayout(screenId, params)));
     }
 
     async replaceStack<Id extends ScreenId>(
@@ -89,11 +91,11 @@ export class WixNavigator implements Navigator {
 
     showModal<Id extends ScreenId>(screenId: Id, params: ScreenParams[Id], options?: ModalOptions): Promise<void> {
         const layout = createScreenLayout(screenId, params, createModalOptions(this.closeLabel, options));
-        return this.openOnce(screenId, () => Navigation.showModal({stack: {children: [layout]}}));
+        return this.runCommandOnce(screenId, () => Navigation.showModal({stack: {children: [layout]}}));
     }
 
-    async dismissModal(componentId: string): Promise<void> {
-        await Navigation.dismissModal(componentId);
+    dismissModal(componentId: string): Promise<void> {
+        return this.runCommandOnce(componentId, () => Navigation.dismissModal(componentId));
     }
 
     private setButtonLabels(labels: NavigationLabels): void {
@@ -101,16 +103,16 @@ export class WixNavigator implements Navigator {
         Navigation.setDefaultOptions(createDefaultOptions(labels));
     }
 
-    /** Ignores a double tap, which would otherwise open the screen twice. */
-    private async openOnce(screenId: ScreenId, openScreen: () => Promise<string>): Promise<void> {
-        if (this.openingScreenIds.has(screenId)) {
+    /** Ignores a double tap, which would otherwise open a screen twice, or reject for a modal that is already gone. */
+    private async runCommandOnce(commandKey: string, runCommand: () => Promise<string>): Promise<void> {
+        if (this.pendingCommandKeys.has(commandKey)) {
             return;
         }
-        this.openingScreenIds.add(screenId);
+        this.pendingCommandKeys.add(commandKey);
         try {
-            await openScreen();
+            await runCommand();
         } finally {
-            this.openingScreenIds.delete(screenId);
+            this.pendingCommandKeys.delete(commandKey);
         }
     }
 }

@@ -30,6 +30,8 @@ export function createDefaultOptions(labels: NavigationLabels): Options {
             componentBackgroundColor: colors.background,
         },
         statusBar: {style: 'dark', backgroundColor: colors.background},
+        navigationBar: {backgroundColor: colors.card},
+        hardwareBackButton: {bottomTabsOnPress: 'first'},
         modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
         topBar: {
             background: {color: colors.background},
@@ -45,6 +47,8 @@ export function createDefaultOptions(labels: NavigationLabels): Options {
         },
         bottomTabs: {
             backgroundColor: colors.card,
+            // The default is true on iOS 26, where the tabs would cover the end of a list.
+            drawBehind: false,
             titleDisplayMode: 'alwaysShow',
             tabsAttachMode: 'onSwitchToTab',
         },
@@ -79,6 +83,7 @@ export function createModalOptions(closeLabel: string, {isFullScreen}: ModalOpti
     if (isFullScreen) {
         return {
             topBar: {visible: false},
+            hardwareBackButton: {dismissModalOnPress: false},
             statusBar: {style: 'light', drawBehind: true, backgroundColor: 'transparent'},
         };
     }
