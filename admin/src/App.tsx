@@ -13,6 +13,7 @@ import {BookingListScreen} from './screens/Bookings/BookingListScreen';
 import {CalendarScreen} from './screens/Calendar/CalendarScreen';
 import {DashboardScreen} from './screens/Dashboard/DashboardScreen';
 import {MessageListScreen} from './screens/Messages/MessageListScreen';
+import {NotFoundScreen} from './screens/NotFoundScreen';
 import {PostCreateScreen, PostEditScreen} from './screens/Posts/PostEditor';
 import {PostListScreen} from './screens/Posts/PostListScreen';
 import {ReviewListScreen} from './screens/Reviews/ReviewListScreen';
@@ -37,6 +38,7 @@ export function App(): ReactElement {
             theme={theme}
             darkTheme={null}
             layout={AppLayout}
+            catchAll={NotFoundScreen}
             loginPage={SignInScreen}
             dashboard={DashboardScreen}>
             <Resource name="bookings" list={BookingListScreen} edit={BookingDetailScreen} />

@@ -1,24 +1,12 @@
 import {errorResponseSchema} from '@miette/domain';
 import type {z} from 'zod';
 import {getSession, waitForSignIn} from '../auth/sessionStore';
+import {CodedError, hasErrorCode} from '../utils/CodedError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
-
-export class ApiError extends Error {
-    constructor(
-        readonly code: string,
-        message: string,
-    ) {
-        super(message);
-    }
-}
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-    return error instanceof ApiError && error.code === code;
-}
 
 function createRequestInit(method: HttpMethod, body: object | undefined): RequestInit {
     const session = getSession();
@@ -32,16 +20,16 @@ function createRequestInit(method: HttpMethod, body: object | undefined): Reques
     return {method, headers, body: JSON.stringify(body), signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)};
 }
 
-/** Throws an `ApiError` unless the response has a 2xx status. */
+/** Throws a `CodedError` unless the response has a 2xx status. */
 export async function sendRequest(method: HttpMethod, path: string, body?: object): Promise<Response> {
     const response = await fetch(path, createRequestInit(method, body)).catch((error: Error) => {
-        throw new ApiError('network_error', `${method} ${path} failed: ${error.message}`);
+        throw new CodedError('network_error', `${method} ${path} failed: ${error.message}`);
     });
     if (response.ok) {
         return response;
     }
     const error = errorResponseSchema.safeParse(await response.json().catch(() => null)).data;
-    throw new ApiError(error?.code ?? 'internal_error', error?.message ?? `${path} returned ${response.status}`);
+    throw new CodedError(error?.code ?? 'internal_error', error?.message ?? `${path} returned ${response.status}`);
 }
 
 /** After a 401 the request waits for a new session and is sent again, so the screen and its form stay as they are. */

@@ -15,6 +15,7 @@ export function ChoiceInput({source, label, hint, choices}: ChoiceInputProps): R
     return (
         <TextField
             select
+            name={source}
             label={label}
             value={field.value ?? ''}
             onChange={field.onChange}

@@ -11,6 +11,7 @@ export function EuroInput({source, label, hint}: {source: string; label: string;
     const [typedText, setTypedText] = useState('');
     return (
         <TextField
+            name={source}
             label={label}
             inputRef={field.ref}
             value={Object.is(parseEuros(typedText), field.value) ? typedText : formatAmount(field.value)}

@@ -4,12 +4,12 @@ import DeleteIcon from '@mui/icons-material/DeleteOutline';
 import {Stack} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
-import {PHOTO_UPLOAD} from '../api/uploads';
 import {TooltipButton} from '../components/buttons';
 import {useI18n} from '../hooks/useI18n';
 import {PhotoCard} from './PhotoCard';
 import {FieldError} from './SchemaForm';
 import {UploadButton} from './UploadButton';
+import {PHOTO_UPLOAD} from './uploadTypes';
 
 /** An ordered list of photo ids. With `hasCover`, the first photo is labelled as the cover. */
 export function PhotosInput({source, hasCover = false}: {source: string; hasCover?: boolean}): ReactElement {

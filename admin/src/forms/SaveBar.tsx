@@ -16,7 +16,17 @@ export function SaveBar({children}: PropsWithChildren): ReactElement {
 
     return (
         <Card
-            sx={{position: 'sticky', bottom: 16, zIndex: 'appBar', px: 2, py: 1.5, boxShadow: '0 4px 24px #22201C26'}}>
+            sx={{
+                position: 'sticky',
+                bottom: 0,
+                zIndex: 'appBar',
+                mx: -1,
+                mb: -4,
+                px: 3,
+                py: 1.5,
+                borderRadius: '16px 16px 0 0',
+                boxShadow: '0 0 24px #22201C26',
+            }}>
             <Stack spacing={1}>
                 <SubmitError />
                 <Stack

@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode, SyntheticEvent} from 'react';
 import {RecordContextProvider} from 'react-admin';
 import {FormProvider, useFormContext, useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
 import {useI18n} from '../hooks/useI18n';
+import {useIsUploading} from './UploadButton';
 
 export interface SchemaFormProps<Values extends FieldValues> {
     form: UseFormReturn<Values>;
@@ -44,7 +45,8 @@ export function SchemaForm<Values extends FieldValues>(props: SchemaFormProps<Va
 
 export function SubmitButton(props: ButtonProps): ReactElement {
     const {isSubmitting} = useFormState();
-    return <Button type="submit" variant="contained" loading={isSubmitting} {...props} />;
+    const isUploading = useIsUploading();
+    return <Button type="submit" variant="contained" loading={isSubmitting} disabled={isUploading} {...props} />;
 }
 
 export function SubmitError(): ReactNode {
@@ -55,5 +57,11 @@ export function SubmitError(): ReactNode {
 /** The error of a field that has no text input of its own, such as a list. */
 export function FieldError({name}: {name: string}): ReactNode {
     const message = useFormContext().getFieldState(name, useFormState()).error?.message;
-    return message && <FormHelperText error>{message}</FormHelperText>;
+    return (
+        message && (
+            <FormHelperText error data-field={name}>
+                {message}
+            </FormHelperText>
+        )
+    );
 }

@@ -1,10 +1,24 @@
 import UploadIcon from '@mui/icons-material/FileUploadOutlined';
 import {Alert, Button, Stack} from '@mui/material';
-import {useMutation} from '@tanstack/react-query';
+import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {useRef, type ChangeEvent, type ReactElement} from 'react';
-import {hasErrorCode} from '../api/apiClient';
-import {uploadFile, type UploadType} from '../api/uploads';
 import {useI18n} from '../hooks/useI18n';
+import {CodedError, hasErrorCode} from '../utils/CodedError';
+import type {UploadType} from './uploadTypes';
+
+const UPLOAD_MUTATION_KEY = ['upload'];
+
+/** While this is true, saving the form or hiding the field would drop the file. */
+export function useIsUploading(): boolean {
+    return useIsMutating({mutationKey: UPLOAD_MUTATION_KEY}) > 0;
+}
+
+async function uploadFile<Result>({maxBytes, processFile}: UploadType<Result>, file: File): Promise<Result> {
+    if (file.size > maxBytes) {
+        throw new CodedError('payload_too_large', `file must have at most ${maxBytes} bytes, received ${file.size}`);
+    }
+    return processFile(file);
+}
 
 interface UploadButtonProps<Result> {
     label: string;
@@ -21,7 +35,10 @@ export function UploadButton<Result>({
 }: UploadButtonProps<Result>): ReactElement {
     const {translate, translateError} = useI18n();
     const inputRef = useRef<HTMLInputElement>(null);
-    const upload = useMutation({mutationFn: (file: File) => uploadFile(uploadType, file)});
+    const upload = useMutation({
+        mutationKey: UPLOAD_MUTATION_KEY,
+        mutationFn: (file: File) => uploadFile(uploadType, file),
+    });
 
     function handleChange(event: ChangeEvent<HTMLInputElement>): void {
         const file = event.target.files?.[0];

@@ -1,9 +1,10 @@
 import {localeSchema, type Locale, type LocalizedText} from '@miette/domain';
-import {MAX_ROUTE_GAP_M, MAX_ROUTE_LENGTH_M, type Attendance} from '@miette/domain/operator';
+import type {Attendance} from '@miette/domain/operator';
 import {useMemo} from 'react';
 import {useLocaleState, useTranslate} from 'react-admin';
-import {ApiError} from '../api/apiClient';
 import type {MessageKey} from '../locales/i18nProvider';
+import {MAX_ROUTE_GAP_M, MAX_ROUTE_LENGTH_M} from '../routeImport/limits';
+import {CodedError} from '../utils/CodedError';
 import {createFormatters, type Formatters} from '../utils/formatters';
 
 const ERROR_VALUES = {maxGapM: MAX_ROUTE_GAP_M, maxLengthKm: MAX_ROUTE_LENGTH_M / 1000};
@@ -27,7 +28,7 @@ export function useI18n(): I18n {
             locale,
             translate,
             translateError: error =>
-                translate(`errors.${error instanceof ApiError ? error.code : 'internal_error'}`, {
+                translate(`errors.${error instanceof CodedError ? error.code : 'internal_error'}`, {
                     ...ERROR_VALUES,
                     _: translate('errors.internal_error'),
                 }),

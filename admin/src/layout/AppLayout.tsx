@@ -11,7 +11,7 @@ export function AppLayout({children}: PropsWithChildren): ReactElement {
             <Box sx={{bgcolor: 'primary.main', color: 'primary.contrastText'}}>
                 <SideMenu />
             </Box>
-            <Box component="main" sx={{flex: 1, minWidth: 0, p: {xs: 2, md: 4}}}>
+            <Box component="main" sx={{flex: 1, minWidth: 0, p: {xs: 2, md: 4}, pb: 4}}>
                 <Suspense fallback={<LoadingState />}>{children}</Suspense>
             </Box>
             <SessionExpiredDialog />

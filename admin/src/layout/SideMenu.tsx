@@ -13,6 +13,7 @@ import type {ReactElement} from 'react';
 import {useLogout} from 'react-admin';
 import {NavLink} from 'react-router-dom';
 import {useSessionStore} from '../auth/sessionStore';
+import {useUnsavedChangesGuard} from '../forms/unsavedChangesStore';
 import {useI18n} from '../hooks/useI18n';
 import {LanguageButton} from './LanguageButton';
 import {Logo} from './Logo';
@@ -32,7 +33,7 @@ const MENU_ITEMS = [
 export function SideMenu(): ReactElement {
     const {translate} = useI18n();
     const email = useSessionStore(state => state.session?.user.email);
-    const logOut = useLogout();
+    const logOut = useUnsavedChangesGuard(useLogout());
     return (
         <Stack
             spacing={2}
@@ -67,7 +68,7 @@ export function SideMenu(): ReactElement {
                     {email}
                 </Typography>
                 <LanguageButton />
-                <Button color="inherit" startIcon={<LogoutIcon />} onClick={() => logOut()}>
+                <Button color="inherit" startIcon={<LogoutIcon />} onClick={logOut}>
                     {translate('signIn.signOut')}
                 </Button>
             </Stack>

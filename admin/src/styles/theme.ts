@@ -23,7 +23,7 @@ export const serifFontFamily = 'Georgia, "Noto Serif", "DejaVu Serif", serif';
 export const theme = createTheme({
     palette: {
         primary: {main: colors.primary},
-        secondary: {main: colors.primary},
+        secondary: {main: colors.text},
         success: {main: colors.valid},
         warning: {main: colors.warningText, light: colors.accent},
         info: {main: colors.secondaryText},
@@ -44,10 +44,16 @@ export const theme = createTheme({
     components: {
         MuiButton: {defaultProps: {disableElevation: true}, styleOverrides: {root: {flexShrink: 0}}},
         MuiCard: {defaultProps: {variant: 'outlined'}, styleOverrides: {root: {borderRadius: 16}}},
+        // Keeps a focused field clear of the save bar.
+        MuiCssBaseline: {styleOverrides: {html: {scrollPaddingBottom: 120}}},
         MuiDialog: {styleOverrides: {paper: {borderRadius: 16}}},
         MuiDialogTitle: {defaultProps: {variant: 'h2'}, styleOverrides: {root: {paddingTop: 24}}},
+        MuiRating: {styleOverrides: {iconFilled: {color: colors.accent}}},
         MuiStack: {defaultProps: {useFlexGap: true}},
-        MuiTextField: {defaultProps: {variant: 'outlined', size: 'small', margin: 'none', fullWidth: true}},
+        // A focus ring in the primary colour would look like an error.
+        MuiTextField: {
+            defaultProps: {color: 'secondary', variant: 'outlined', size: 'small', margin: 'none', fullWidth: true},
+        },
         MuiTabs: {styleOverrides: {root: {borderBottom: `1px solid ${colors.border}`}}},
         MuiTableCell: {
             styleOverrides: {

@@ -7,10 +7,15 @@ import {attendanceSchema} from './common';
 /** Counting stops here, so that a backlog does not slow the dashboard. */
 export const MAX_TASK_COUNT = 100;
 
+const tourDaySchema = attendanceSchema.extend({date: dateSchema, tourId: idSchema, tourTitle: localizedTextSchema});
+export type TourDay = z.infer<typeof tourDaySchema>;
+
 /** Response of `GET /operator/dashboard`. */
 export const dashboardSchema = z.object({
     today: dateSchema,
-    todayTours: z.array(attendanceSchema.extend({tourId: idSchema, tourTitle: localizedTextSchema})),
+    todayTours: z.array(tourDaySchema),
+    /** Closed days whose bookings are still to be moved or refunded. */
+    bookedClosedDays: z.array(tourDaySchema),
     bookingsPerDay: z.array(attendanceSchema.extend({date: dateSchema})),
     hasTours: z.boolean(),
     taskCounts: z.object({

@@ -1,13 +1,8 @@
 import {z} from 'zod';
 import {dateSchema, idSchema} from '../schemas/common';
-import {polylineSchema} from '../schemas/content';
 import {tourSchema} from '../schemas/tour';
 import {attendanceSchema, dateRangeSchema} from './common';
 import {stopInputSchema, tourInputSchema} from './tourInput';
-
-export const MAX_ROUTE_FILE_BYTES = 10_000_000;
-export const MAX_ROUTE_LENGTH_M = 50_000;
-export const MAX_ROUTE_GAP_M = 200;
 
 /** Item of `GET /operator/tours`. */
 export const tourSummarySchema = tourSchema.pick({
@@ -35,10 +30,6 @@ export type EditableStop = z.infer<typeof editableStopSchema>;
 /** Response of `GET /operator/tours/:id` and of a save. */
 export const editableTourSchema = tourUpdateSchema.extend({id: idSchema, stops: z.array(editableStopSchema)});
 export type EditableTour = z.infer<typeof editableTourSchema>;
-
-/** Response of `POST /operator/route-imports`, which stores nothing. */
-export const importedRouteSchema = z.object({polyline: polylineSchema, distanceM: z.int()});
-export type ImportedRoute = z.infer<typeof importedRouteSchema>;
 
 /** Item of `GET /operator/tours/:id/calendar/:month`. */
 export const calendarDaySchema = attendanceSchema.extend({

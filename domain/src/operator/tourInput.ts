@@ -9,6 +9,8 @@ import {MAX_PARTY_SIZE, priceTierSchema, tourStatusSchema} from '../schemas/tour
 export const MAX_NAME_LENGTH = 120;
 export const MAX_SHORT_TEXT_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 5000;
+/** The voucher shows the whole text without scrolling on the smallest phone. */
+export const MAX_TASTING_TEXT_LENGTH = 160;
 export const MAX_STOP_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CHOICE_COUNT = 6;
@@ -49,7 +51,7 @@ export const stopInputSchema = z.object({
     transcript: longTextSchema.nullable(),
     weeklyHours: z.array(openingRangeSchema).max(28),
     shopId: idSchema.nullable(),
-    tastingText: shortTextSchema.nullable(),
+    tastingText: createTranslationSchema(MAX_TASTING_TEXT_LENGTH).nullable(),
     allergens: allergenDeclarationSchema.nullable(),
     heritage: z.object({story: longTextSchema, knowMore: longTextSchema, visitInfo: longTextSchema}).nullable(),
     quizQuestions: z.array(quizQuestionInputSchema).max(MAX_QUIZ_QUESTION_COUNT),

@@ -31,11 +31,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** The HTTP status of the error codes that only the back office receives. */
 export const OPERATOR_ERROR_STATUS = {
-    route_discontinuous: 400,
-    route_file_unreadable: 400,
-    route_invalid_coordinates: 400,
-    route_too_long: 400,
-    route_without_line: 400,
     tour_incomplete: 400,
     booking_not_movable: 409,
     edit_conflict: 409,

@@ -1,5 +1,5 @@
 import {createProgress} from '../support/builders';
-import {setUpOperatorTest} from './operatorSupport';
+import {createTourWithShop, setUpOperatorTest} from './operatorSupport';
 
 const {server, clients} = setUpOperatorTest();
 
@@ -51,6 +51,25 @@ describe('GET /operator/dashboard', () => {
         expect(bookingsPerDay).toHaveLength(29);
         expect(bookingsPerDay[0]).toEqual({date: '2027-05-31', bookingCount: 0, headcount: 0});
         expect(bookingsPerDay[28]).toEqual({date: '2027-06-28', bookingCount: 1, headcount: 2});
+    });
+
+    it("lists the booked days that a tour's or a shop's closure covers", async () => {
+        const {tour, shopId} = await createTourWithShop(server);
+        for (const date of ['2027-09-01', '2027-09-02', '2027-09-03']) {
+            await clients.customer.createPaidBooking({tourId: tour.id, date});
+        }
+        await clients.operator.put(`/operator/tours/${tour.id}/calendar`, {
+            startDate: '2027-08-30',
+            endDate: '2027-09-01',
+            isOpen: false,
+        });
+        await clients.operator.put(`/operator/shops/${shopId}/closures`, {
+            startDate: '2027-09-03',
+            endDate: '2027-09-05',
+            isOpen: false,
+        });
+
+        expect((await getDashboard()).bookedClosedDays).toMatchObject([{date: '2027-09-01'}, {date: '2027-09-03'}]);
     });
 
     it('stops counting a backlog at 100', async () => {

@@ -30,6 +30,10 @@ describe('POST /operator/photos', () => {
         expect((await readMetadata(photo.url)).exif).toBeUndefined();
     });
 
+    it('returns 400 for a body that is not multipart', async () => {
+        expect((await clients.operator.post('/operator/photos', {})).status).toBe(400);
+    });
+
     it('returns 415 for an SVG file', async () => {
         expect((await uploadPhoto('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')).status).toBe(415);
     });

@@ -4,6 +4,8 @@ export const operations = {
         welcomeTitle: 'Welcome to Miette',
         today: 'Today',
         noBookingsToday: 'Nobody has booked for today yet.',
+        closedDaysTitle: 'Bookings on closed days',
+        closedDaysHint: 'These customers still expect to come. Click a day to move or refund them.',
         tasksTitle: 'To do',
         tasks: {
             pendingReviews: 'Reviews to moderate',
@@ -93,7 +95,7 @@ export const operations = {
         },
         refund: {
             title: 'Refund this booking |||| Refund %{smart_count} bookings',
-            hint: 'You can refund up to %{amount} to the customer’s card. The customer gets an e-mail.',
+            hint: 'You can refund up to %{amount} to the card that paid. Miette tells the customer by e-mail.',
             amount: 'Amount to refund',
             fullEffect: 'A full refund cancels the booking and cannot be undone.',
             partialEffect: 'After a partial refund the booking stays valid.',
@@ -203,6 +205,5 @@ export const operations = {
         markdownHint: '## Heading · **bold** · *italic* · - list item · [link](https://…)',
         addImage: 'Add a photo to the text',
         preview: 'Preview',
-        previewHint: 'It follows what you type.',
     },
 };

@@ -4,6 +4,8 @@ export const operations = {
         welcomeTitle: 'Bienvenue dans Miette',
         today: 'Aujourd’hui',
         noBookingsToday: 'Personne n’a encore réservé pour aujourd’hui.',
+        closedDaysTitle: 'Réservations sur des jours fermés',
+        closedDaysHint: 'Ces clients comptent toujours venir. Cliquez sur un jour pour les déplacer ou les rembourser.',
         tasksTitle: 'À traiter',
         tasks: {
             pendingReviews: 'Avis à modérer',
@@ -214,6 +216,5 @@ export const operations = {
         markdownHint: '## Titre · **gras** · *italique* · - liste · [lien](https://…)',
         addImage: 'Ajouter une photo au texte',
         preview: 'Aperçu',
-        previewHint: 'Il suit votre saisie.',
     },
 };

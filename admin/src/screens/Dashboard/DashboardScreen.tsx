@@ -1,5 +1,6 @@
-import {dashboardSchema, MAX_TASK_COUNT, type Dashboard} from '@miette/domain/operator';
+import {dashboardSchema, MAX_TASK_COUNT, type Dashboard, type TourDay} from '@miette/domain/operator';
 import NextIcon from '@mui/icons-material/ChevronRight';
+import WarningIcon from '@mui/icons-material/WarningAmber';
 import {Box, ListItemButton, ListItemText, Stack, Typography} from '@mui/material';
 import {sumBy} from 'es-toolkit';
 import {lazy, Suspense, type ReactElement, type ReactNode} from 'react';
@@ -34,8 +35,39 @@ function LinkRow({path, label, children}: {path: string; label: string; children
     );
 }
 
-function TodaySection({today, todayTours}: Dashboard): ReactElement {
-    const {translate, selectText, formatAttendance} = useI18n();
+function TourDayRow({day, label}: {day: TourDay; label: string}): ReactElement {
+    const {formatAttendance} = useI18n();
+    return (
+        <LinkRow path={`/calendar?tourId=${day.tourId}&date=${day.date}`} label={label}>
+            <Typography variant="body2" color="textSecondary" sx={{flexShrink: 0}}>
+                {formatAttendance(day)}
+            </Typography>
+        </LinkRow>
+    );
+}
+
+function ClosedDaysSection({bookedClosedDays}: Dashboard): ReactElement {
+    const {translate, selectText, formatDate} = useI18n();
+    return (
+        <Section
+            title={translate('dashboard.closedDaysTitle')}
+            hint={translate('dashboard.closedDaysHint')}
+            actions={<WarningIcon color="warning" />}>
+            <Box>
+                {bookedClosedDays.map(day => (
+                    <TourDayRow
+                        key={`${day.tourId}.${day.date}`}
+                        day={day}
+                        label={`${formatDate(day.date)} · ${selectText(day.tourTitle)}`}
+                    />
+                ))}
+            </Box>
+        </Section>
+    );
+}
+
+function TodaySection({todayTours}: Dashboard): ReactElement {
+    const {translate, selectText} = useI18n();
     return (
         <Section title={translate('dashboard.today')}>
             <Stack direction="row" spacing={6}>
@@ -50,15 +82,8 @@ function TodaySection({today, todayTours}: Dashboard): ReactElement {
                 {todayTours.length === 0 && (
                     <Typography color="textSecondary">{translate('dashboard.noBookingsToday')}</Typography>
                 )}
-                {todayTours.map(tour => (
-                    <LinkRow
-                        key={tour.tourId}
-                        path={`/calendar?tourId=${tour.tourId}&date=${today}`}
-                        label={selectText(tour.tourTitle)}>
-                        <Typography variant="body2" color="textSecondary" sx={{flexShrink: 0}}>
-                            {formatAttendance(tour)}
-                        </Typography>
-                    </LinkRow>
+                {todayTours.map(day => (
+                    <TourDayRow key={day.tourId} day={day} label={selectText(day.tourTitle)} />
                 ))}
             </Box>
         </Section>
@@ -98,6 +123,7 @@ export function DashboardScreen(): ReactElement {
                                 </div>
                             </Section>
                         )}
+                        {dashboard.bookedClosedDays.length > 0 && <ClosedDaysSection {...dashboard} />}
                         <Columns template="3fr 2fr" gap={3} alignItems="stretch">
                             <TodaySection {...dashboard} />
                             <TasksSection {...dashboard} />

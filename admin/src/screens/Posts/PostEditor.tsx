@@ -12,7 +12,6 @@ import type {ReactElement} from 'react';
 import {BooleanInput, useDataProvider} from 'react-admin';
 import {useController, useWatch} from 'react-hook-form';
 import {useNavigate, useParams} from 'react-router-dom';
-import {PHOTO_UPLOAD} from '../../api/uploads';
 import {TooltipButton} from '../../components/buttons';
 import {Columns} from '../../components/Columns';
 import {DeleteRecordButton} from '../../components/DeleteRecordButton';
@@ -26,6 +25,7 @@ import {SaveBar} from '../../forms/SaveBar';
 import {SchemaForm, SubmitButton} from '../../forms/SchemaForm';
 import {StringInput} from '../../forms/StringInput';
 import {UploadButton} from '../../forms/UploadButton';
+import {PHOTO_UPLOAD} from '../../forms/uploadTypes';
 import {useSchemaForm} from '../../forms/useSchemaForm';
 import {useReportSuccess} from '../../hooks/useAction';
 import {useI18n} from '../../hooks/useI18n';
@@ -60,7 +60,7 @@ function PreviewSection(): ReactElement {
     const {translate} = useI18n();
     const [title, markdown] = useWatch<PostInput, ['title', 'bodyMarkdown']>({name: ['title', 'bodyMarkdown']});
     return (
-        <Section title={translate('posts.preview')} hint={translate('posts.previewHint')}>
+        <Section title={translate('posts.preview')}>
             <Typography variant="h1" component="p">
                 {title}
             </Typography>
@@ -99,7 +99,7 @@ function PostEditor({post}: {post: EditablePost | null}): ReactElement {
             backPath="/posts"
             actions={post && <DeleteRecordButton resource="posts" id={post.id} name={post.title} />}>
             <SchemaForm form={form} onSubmit={savePost}>
-                <Stack spacing={3}>
+                <Stack spacing={3} sx={{minHeight: 'calc(100vh - 132px)', justifyContent: 'space-between'}}>
                     <Columns template="3fr 2fr" gap={3}>
                         <Section title={translate('posts.content')}>
                             <Columns template="2fr 1fr">

@@ -4,11 +4,11 @@ import DeleteIcon from '@mui/icons-material/DeleteOutline';
 import {Box, Stack} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {AUDIO_UPLOAD} from '../../api/uploads';
 import {TooltipButton} from '../../components/buttons';
 import {QueryView} from '../../components/QueryView';
 import {FieldError} from '../../forms/SchemaForm';
 import {UploadButton} from '../../forms/UploadButton';
+import {AUDIO_UPLOAD} from '../../forms/uploadTypes';
 import {useI18n} from '../../hooks/useI18n';
 import {useOperatorQuery} from '../../hooks/useOperatorQuery';
 

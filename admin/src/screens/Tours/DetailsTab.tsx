@@ -28,7 +28,7 @@ export function DetailsTab(): ReactElement {
                     <StringInput source="neighbourhood" label={translate('tours.fields.neighbourhood')} />
                 </Columns>
             </Section>
-            <Columns gap={3}>
+            <Columns gap={3} alignItems="stretch">
                 <Section title={translate('tours.sections.hours')} hint={translate('tours.hints.hours')}>
                     <Columns>
                         <PickerInput type="time" source="openTime" label={translate('tours.fields.openTime')} />

@@ -2,10 +2,10 @@ import {measureRouteLengthM} from '@miette/domain';
 import {Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {ROUTE_UPLOAD} from '../../api/uploads';
 import {Section} from '../../components/Section';
 import {FieldError} from '../../forms/SchemaForm';
 import {UploadButton} from '../../forms/UploadButton';
+import {ROUTE_UPLOAD} from '../../forms/uploadTypes';
 import {useI18n} from '../../hooks/useI18n';
 import type {TourFormValues} from './tourFormValues';
 import {TourMap} from './TourMap';
@@ -20,7 +20,7 @@ export function RouteTab({onSelectStop}: {onSelectStop: (stopIndex: number) => v
                 <UploadButton
                     label={translate(distanceM > 0 ? 'tours.replaceRoute' : 'tours.importRoute')}
                     uploadType={ROUTE_UPLOAD}
-                    onUploaded={route => onChange(route.polyline)}
+                    onUploaded={onChange}
                 />
                 {distanceM > 0 && (
                     <Typography variant="h3" component="p" sx={{flexShrink: 0}}>

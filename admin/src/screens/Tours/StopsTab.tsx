@@ -11,6 +11,7 @@ import {Columns} from '../../components/Columns';
 import {EmptyState} from '../../components/QueryView';
 import {ConfirmDialog} from '../../forms/FormDialog';
 import {FieldError} from '../../forms/SchemaForm';
+import {useIsUploading} from '../../forms/UploadButton';
 import {useI18n} from '../../hooks/useI18n';
 import {StopEditor} from './StopEditor';
 import {StopNumber} from './StopNumber';
@@ -48,6 +49,7 @@ export function StopsTab({stopIndex, onSelectStop}: StopsTabProps): ReactElement
     const {translate} = useI18n();
     const {fields, append, move, remove} = useFieldArray<TourFormValues, 'stops'>({name: 'stops'});
     const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+    const isUploading = useIsUploading();
     const selectedIndex = Math.min(stopIndex, fields.length - 1);
 
     function addStop(): void {
@@ -61,7 +63,7 @@ export function StopsTab({stopIndex, onSelectStop}: StopsTabProps): ReactElement
     }
 
     const stopActions = (
-        <Stack direction="row">
+        <Stack direction="row" inert={isUploading}>
             <TooltipButton
                 label={translate('tours.moveStopEarlier')}
                 icon={UpIcon}
@@ -87,6 +89,7 @@ export function StopsTab({stopIndex, onSelectStop}: StopsTabProps): ReactElement
         <Columns template="264px 1fr" gap={3}>
             <Card
                 component="section"
+                inert={isUploading}
                 aria-label={translate('tours.fields.stops')}
                 sx={{p: 1, position: {md: 'sticky'}, top: 16, maxHeight: 'calc(100vh - 120px)', overflowY: 'auto'}}>
                 {fields.map((field, index) => (

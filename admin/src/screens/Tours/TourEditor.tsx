@@ -1,24 +1,28 @@
 import {editableTourSchema, type EditableTour} from '@miette/domain/operator';
 import CalendarIcon from '@mui/icons-material/CalendarMonthOutlined';
-import {Button, Stack, Tab, Tabs} from '@mui/material';
-import {useState, type ReactElement} from 'react';
+import {Box, Button, Stack, Tab, Tabs} from '@mui/material';
+import type {ReactElement} from 'react';
+import {useNotify} from 'react-admin';
+import type {FieldPath} from 'react-hook-form';
 import {Link, useParams} from 'react-router-dom';
 import {DeleteRecordButton} from '../../components/DeleteRecordButton';
 import {Page} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {PublicationChip} from '../../components/StatusChip';
+import type {FieldProblem} from '../../forms/fieldProblems';
 import {SchemaForm} from '../../forms/SchemaForm';
+import {useIsUploading} from '../../forms/UploadButton';
 import {useI18n} from '../../hooks/useI18n';
 import {useOperatorQuery} from '../../hooks/useOperatorQuery';
 import {ConflictDialog} from './ConflictDialog';
 import {DetailsTab} from './DetailsTab';
 import {RouteTab} from './RouteTab';
 import {StopsTab} from './StopsTab';
-import {listTourProblems, locateField, type EditorLocation} from './tourProblems';
+import type {TourFormValues} from './tourFormValues';
+import {listTourProblems} from './tourProblems';
 import {TourSaveBar} from './TourSaveBar';
+import {EDITOR_TABS, useEditorLocation} from './useEditorLocation';
 import {useTourEditor} from './useTourEditor';
-
-const TABS = ['details', 'route', 'stops'] as const;
 
 function TourActions({tour}: {tour: EditableTour}): ReactElement {
     const {translate, selectText} = useI18n();
@@ -37,11 +41,20 @@ function TourActions({tour}: {tour: EditableTour}): ReactElement {
 function TourEditor({initialTour}: {initialTour: EditableTour | null}): ReactElement {
     const i18n = useI18n();
     const {form, savedTour, conflicts, dismissConflict, saveTour} = useTourEditor(initialTour);
-    const [{tab, stopIndex}, setLocation] = useState<EditorLocation>({tab: 'details', stopIndex: 0});
+    const {tab, stopIndex, showTab, showStop, showField} = useEditorLocation();
+    const notify = useNotify();
+    const isUploading = useIsUploading();
     const isPublished = savedTour?.status === 'published';
 
-    const showField = (path: string): void => setLocation(locateField(path));
-    const showStop = (index: number): void => setLocation({tab: 'stops', stopIndex: index});
+    function showProblem({path, message}: FieldProblem): void {
+        form.setError(path as FieldPath<TourFormValues>, {message});
+        showField(path);
+    }
+
+    function showFirstProblem(): void {
+        notify('common.invalidForm', {type: 'error'});
+        showField(listTourProblems(form.getValues(), i18n)[0].path);
+    }
 
     return (
         <Page
@@ -49,23 +62,25 @@ function TourEditor({initialTour}: {initialTour: EditableTour | null}): ReactEle
             status={<PublicationChip isPublished={isPublished} />}
             backPath="/tours"
             actions={savedTour && <TourActions tour={savedTour} />}>
-            <SchemaForm
-                form={form}
-                onSubmit={saveTour}
-                onInvalid={() => showField(listTourProblems(form.getValues(), i18n)[0].path)}>
+            <SchemaForm form={form} onSubmit={saveTour} onInvalid={showFirstProblem}>
                 <Stack spacing={3}>
-                    <Tabs value={tab} onChange={(_event, selectedTab) => setLocation({tab: selectedTab, stopIndex})}>
-                        {TABS.map(name => (
-                            <Tab key={name} value={name} label={i18n.translate(`tours.tabs.${name}`)} />
+                    <Tabs value={tab} onChange={(_event, selectedTab) => showTab(selectedTab)}>
+                        {EDITOR_TABS.map(name => (
+                            <Tab
+                                key={name}
+                                disabled={isUploading}
+                                value={name}
+                                label={i18n.translate(`tours.tabs.${name}`)}
+                            />
                         ))}
                     </Tabs>
                     {/* The response to a save replaces the form's values, so nothing can be typed meanwhile. */}
-                    <div inert={form.formState.isSubmitting}>
+                    <Box inert={form.formState.isSubmitting} sx={{minHeight: 'calc(100vh - 256px)'}}>
                         {tab === 'details' && <DetailsTab />}
                         {tab === 'route' && <RouteTab onSelectStop={showStop} />}
                         {tab === 'stops' && <StopsTab stopIndex={stopIndex} onSelectStop={showStop} />}
-                    </div>
-                    <TourSaveBar isPublished={isPublished} onSelectField={showField} />
+                    </Box>
+                    <TourSaveBar isPublished={isPublished} onSelectProblem={showProblem} />
                 </Stack>
                 <ConflictDialog conflicts={conflicts} onResolve={dismissConflict} />
             </SchemaForm>

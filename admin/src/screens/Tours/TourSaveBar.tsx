@@ -4,13 +4,14 @@ import ChecklistIcon from '@mui/icons-material/Checklist';
 import {Box, Button, ListItemText, Menu, MenuItem, Stack, Typography} from '@mui/material';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useFormContext, useFormState, useWatch} from 'react-hook-form';
+import type {FieldProblem} from '../../forms/fieldProblems';
 import {SaveBar} from '../../forms/SaveBar';
 import {SubmitButton} from '../../forms/SchemaForm';
 import {useI18n} from '../../hooks/useI18n';
 import type {TourFormValues} from './tourFormValues';
 import {describeField, listTourProblems} from './tourProblems';
 
-function PublicationChecklist({onSelectField}: {onSelectField: (path: string) => void}): ReactElement {
+function PublicationChecklist({onSelectProblem}: {onSelectProblem: (problem: FieldProblem) => void}): ReactElement {
     const i18n = useI18n();
     const {trigger} = useFormContext<TourFormValues>();
     const {isSubmitted} = useFormState();
@@ -48,7 +49,7 @@ function PublicationChecklist({onSelectField}: {onSelectField: (path: string) =>
                 onClick={() => setAnchor(null)}
                 onClose={() => setAnchor(null)}>
                 {problems.map(({path, message}) => (
-                    <MenuItem key={path} onClick={() => onSelectField(path)}>
+                    <MenuItem key={path} onClick={() => onSelectProblem({path, message})}>
                         <ListItemText primary={describeField(path, i18n)} secondary={message} />
                     </MenuItem>
                 ))}
@@ -59,10 +60,10 @@ function PublicationChecklist({onSelectField}: {onSelectField: (path: string) =>
 
 interface TourSaveBarProps {
     isPublished: boolean;
-    onSelectField: (path: string) => void;
+    onSelectProblem: (problem: FieldProblem) => void;
 }
 
-export function TourSaveBar({isPublished, onSelectField}: TourSaveBarProps): ReactElement {
+export function TourSaveBar({isPublished, onSelectProblem}: TourSaveBarProps): ReactElement {
     const {translate} = useI18n();
     const {setValue} = useFormContext<TourFormValues>();
     const currentStatus: TourStatus = isPublished ? 'published' : 'draft';
@@ -70,7 +71,7 @@ export function TourSaveBar({isPublished, onSelectField}: TourSaveBarProps): Rea
     return (
         <SaveBar>
             <Box sx={{mr: 'auto'}}>
-                <PublicationChecklist onSelectField={onSelectField} />
+                <PublicationChecklist onSelectProblem={onSelectProblem} />
             </Box>
             {/* Enter in a field clicks the first submit button, which must leave the status as it is. */}
             <SubmitButton sx={{order: 1}} onClick={() => setValue('status', currentStatus)}>

@@ -6,13 +6,6 @@ import type {I18n} from '../../hooks/useI18n';
 import {en} from '../../locales/en';
 import {convertToTourInput, type TourFormValues} from './tourFormValues';
 
-export type EditorTab = 'details' | 'route' | 'stops';
-
-export interface EditorLocation {
-    tab: EditorTab;
-    stopIndex: number;
-}
-
 /** A draft only has to fit the schema. A published tour must also be complete. */
 export function listTourProblems(values: TourFormValues, i18n: I18n): FieldProblem[] {
     const input = convertToTourInput(values);
@@ -25,14 +18,6 @@ export function listTourProblems(values: TourFormValues, i18n: I18n): FieldProbl
         message: i18n.translate(`tours.problems.${code}`, {distanceM, limit: MAX_STOP_DISTANCE_FROM_ROUTE_M}),
     }));
     return uniqBy([...schemaProblems, ...publicationProblems], problem => problem.path);
-}
-
-export function locateField(path: string): EditorLocation {
-    const [rootKey, stopIndex] = path.split('.');
-    if (rootKey === 'stops') {
-        return {tab: 'stops', stopIndex: Number(stopIndex ?? 0)};
-    }
-    return {tab: rootKey === 'polyline' ? 'route' : 'details', stopIndex: 0};
 }
 
 const isLabelledField = (key: string): key is keyof typeof en.tours.fields => key in en.tours.fields;

@@ -13,14 +13,18 @@ export interface TourAttendance extends Attendance {
 }
 
 /** Returns one row for each date and tour that has bookings. Reads only the `bookings_date` index. */
-export async function listAttendance(manager: EntityManager, dates: string[]): Promise<TourAttendance[]> {
+export async function listAttendance(
+    manager: EntityManager,
+    dates: string[],
+    statuses = ATTENDING_STATUSES,
+): Promise<TourAttendance[]> {
     const rows = await manager
         .createQueryBuilder(BookingEntity, 'booking')
         .select('booking.date', 'date')
         .addSelect('booking.tourId', 'tourId')
         .addSelect('COUNT(*)', 'bookingCount')
         .addSelect('SUM(booking.partySize)', 'headcount')
-        .where({date: In(dates), status: In(ATTENDING_STATUSES)})
+        .where({date: In(dates), status: In(statuses)})
         .groupBy('booking.date')
         .addGroupBy('booking.tourId')
         .getRawMany<Record<keyof TourAttendance, string>>();

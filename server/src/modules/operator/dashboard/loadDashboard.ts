@@ -1,5 +1,5 @@
 import {addDays, getLocalDate} from '@miette/domain';
-import {listDates, MAX_TASK_COUNT, OPERATOR_TIMEZONE, type Dashboard} from '@miette/domain/operator';
+import {listDates, MAX_TASK_COUNT, OPERATOR_TIMEZONE, type Dashboard, type TourDay} from '@miette/domain/operator';
 import {orderBy} from 'es-toolkit';
 import type {EntityManager, EntitySchema, FindOptionsWhere, ObjectLiteral} from 'typeorm';
 import {
@@ -10,8 +10,9 @@ import {
     ReviewEntity,
     TourEntity,
 } from '../../../entities';
-import {listAttendance, sumAttendance} from '../attendance';
+import {listAttendance, sumAttendance, type TourAttendance} from '../attendance';
 import {loadRowsById} from '../listQueries';
+import {listBookedClosedDays} from './bookedClosedDays';
 
 /** The chart shows this many days on each side of today. */
 const CHART_RADIUS_DAYS = 14;
@@ -38,14 +39,14 @@ export async function loadDashboard(manager: EntityManager, now: Date): Promise<
     });
     const attendance = await listAttendance(manager, dates);
     const todayAttendance = attendance.filter(row => row.date === today);
-    const todayTourIds = todayAttendance.map(row => row.tourId);
-    const tours = await loadRowsById(manager.getRepository(TourEntity), todayTourIds);
+    const closedDays = await listBookedClosedDays(manager, today);
+    const tourIds = [...todayAttendance, ...closedDays].map(row => row.tourId);
+    const tours = await loadRowsById(manager.getRepository(TourEntity), tourIds);
+    const addTourTitle = (row: TourAttendance): TourDay => ({...row, tourTitle: tours[row.tourId].title});
     return {
         today,
-        todayTours: orderBy(todayAttendance, ['headcount'], ['desc']).map(row => ({
-            ...row,
-            tourTitle: tours[row.tourId].title,
-        })),
+        todayTours: orderBy(todayAttendance, ['headcount'], ['desc']).map(addTourTitle),
+        bookedClosedDays: orderBy(closedDays, ['date'], ['asc']).map(addTourTitle),
         bookingsPerDay: dates.map(date => ({date, ...sumAttendance(attendance.filter(row => row.date === date))})),
         hasTours: await manager.exists(TourEntity),
         taskCounts: {

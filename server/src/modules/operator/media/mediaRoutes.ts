@@ -4,7 +4,7 @@ import {requireRecord} from '../../../ApiError';
 import type {Services} from '../../../createServices';
 import {MediaFileEntity, type MediaFileRecord} from '../../../entities';
 import type {ApiServer} from '../../../http/ApiServer';
-import {readUpload} from '../readUpload';
+import {readUpload} from './readUpload';
 
 export function registerMediaRoutes(scope: ApiServer, {dataSource, media}: Services): void {
     const files = dataSource.getRepository(MediaFileEntity);

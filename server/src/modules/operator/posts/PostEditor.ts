@@ -23,7 +23,10 @@ export class PostEditor {
     }
 
     async listPosts(query: ListQuery): Promise<ListPage<EditablePost>> {
-        return mapListPage(await findListPage(this.posts, query, {order: {id: 'DESC'}}), createPostResponse);
+        return mapListPage(
+            await findListPage(this.posts, query, {order: {createdAt: 'DESC', id: 'DESC'}}),
+            createPostResponse,
+        );
     }
 
     async getPost(id: string): Promise<EditablePost> {

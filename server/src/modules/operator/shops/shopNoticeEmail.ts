@@ -30,7 +30,7 @@ function describeChanges(entries: ShopNoticeEntry[], previousEntries: ShopNotice
 
 function describeTastings(entries: ShopNoticeEntry[]): string {
     const lines = Object.entries(groupBy(entries, entry => entry.tastingText)).map(
-        ([tastingText, tastingEntries]) => `${formatPortions(tastingEntries)}\u00a0: ${tastingText}`,
+        ([tastingText, tastingEntries]) => `${tastingText} (${formatPortions(tastingEntries)})`,
     );
     return lines.length > 0 ? lines.join('\n') : 'Plus aucun client Miette n’est attendu ce jour-là.';
 }

@@ -2,9 +2,7 @@ import {idParamsSchema} from '@miette/domain';
 import {
     createListSchema,
     editableTourSchema,
-    importedRouteSchema,
     listQuerySchema,
-    MAX_ROUTE_FILE_BYTES,
     tourInputSchema,
     tourSummarySchema,
     tourUpdateSchema,
@@ -14,9 +12,7 @@ import {TourEntity} from '../../../entities';
 import {NO_CONTENT, type ApiServer} from '../../../http/ApiServer';
 import {createTourResponse} from '../../tours/tourResponse';
 import {findListPage, mapListPage} from '../listQueries';
-import {readUpload} from '../readUpload';
 import {deleteTour} from './deleteTour';
-import {importRoute} from './importRoute';
 
 export function registerOperatorTourRoutes(scope: ApiServer, {dataSource, tourEditor}: Services): void {
     scope.get(
@@ -72,17 +68,5 @@ export function registerOperatorTourRoutes(scope: ApiServer, {dataSource, tourEd
             await dataSource.transaction(manager => deleteTour(manager, params.id));
             return reply.code(204).send();
         },
-    );
-
-    scope.post(
-        '/route-imports',
-        {
-            schema: {
-                summary: 'Convert a GPX, KML or GeoJSON file to a polyline',
-                consumes: ['multipart/form-data'],
-                response: {200: importedRouteSchema},
-            },
-        },
-        async request => importRoute(await readUpload(request, MAX_ROUTE_FILE_BYTES)),
     );
 }

@@ -1,5 +1,5 @@
 import type {FastifyRequest} from 'fastify';
-import {ApiError} from '../../ApiError';
+import {ApiError} from '../../../ApiError';
 
 /** Returns the content of the one file of a `multipart/form-data` request. */
 export async function readUpload(request: FastifyRequest, maxSizeBytes: number): Promise<Buffer> {

@@ -1,0 +1,89 @@
+import {mergeTourChanges} from '../src/screens/Tours/mergeTourChanges';
+import {createEmptyStop, createEmptyTour} from '../src/screens/Tours/tourFormValues';
+
+const createStop = (id, changes = {}) => ({...createEmptyStop(), id, address: `Address ${id}`, ...changes});
+
+const [STOP_A, STOP_B, STOP_C] = ['a', 'b', 'c'].map(id => createStop(id));
+const BASE = {...createEmptyTour(), title: {en: 'Marais', fr: 'Marais'}, stops: [STOP_A, STOP_B, STOP_C]};
+
+function mergeChanges(localChanges, remoteChanges) {
+    return mergeTourChanges({base: BASE, local: {...BASE, ...localChanges}, remote: {...BASE, ...remoteChanges}});
+}
+
+const mergeStops = (localStops, remoteStops) => mergeChanges({stops: localStops}, {stops: remoteStops}).values.stops;
+
+describe('mergeTourChanges', () => {
+    it('combines changes to the two languages of one text', () => {
+        const merge = mergeChanges({title: {en: 'Local', fr: 'Marais'}}, {title: {en: 'Marais', fr: 'Distant'}});
+
+        expect(merge).toEqual({values: {...BASE, title: {en: 'Local', fr: 'Distant'}}, conflicts: []});
+    });
+
+    it('keeps the local value and reports the remote one when both changed a field', () => {
+        expect(mergeChanges({durationMin: 90}, {durationMin: 150})).toEqual({
+            values: {...BASE, durationMin: 90},
+            conflicts: [{stopId: null, path: 'durationMin', remoteValue: 150}],
+        });
+    });
+
+    it('reports no conflict when both made the same change', () => {
+        expect(mergeChanges({durationMin: 90}, {durationMin: 90}).conflicts).toEqual([]);
+    });
+
+    it('names the stop of a conflicting field', () => {
+        const {conflicts} = mergeChanges(
+            {stops: [STOP_A, {...STOP_B, address: 'Local'}, STOP_C]},
+            {stops: [STOP_A, {...STOP_B, address: 'Remote'}, STOP_C]},
+        );
+
+        expect(conflicts).toEqual([{stopId: 'b', path: 'address', remoteValue: 'Remote'}]);
+    });
+
+    it('applies a local edit to a stop that was moved remotely', () => {
+        const editedStop = {...STOP_A, address: 'Local'};
+
+        expect(mergeStops([editedStop, STOP_B, STOP_C], [STOP_B, STOP_C, STOP_A])).toEqual([
+            STOP_B,
+            STOP_C,
+            editedStop,
+        ]);
+    });
+
+    it('applies a remote edit to a stop that was moved locally', () => {
+        const editedStop = {...STOP_A, address: 'Remote'};
+
+        expect(mergeStops([STOP_B, STOP_A, STOP_C], [editedStop, STOP_B, STOP_C])).toEqual([
+            STOP_B,
+            editedStop,
+            STOP_C,
+        ]);
+    });
+
+    it('keeps the stops that each side added, at their positions', () => {
+        const [localStop, remoteStop] = [createStop(null), createStop('d')];
+
+        const stops = mergeStops([STOP_A, localStop, STOP_B, STOP_C], [STOP_A, STOP_B, STOP_C, remoteStop]);
+
+        expect(stops).toEqual([STOP_A, localStop, STOP_B, STOP_C, remoteStop]);
+    });
+
+    it('removes the unedited stops that either side removed', () => {
+        expect(mergeStops([STOP_A, STOP_B], [STOP_B, STOP_C])).toEqual([STOP_B]);
+    });
+
+    it('keeps a locally edited stop that was removed remotely, as a new stop', () => {
+        const editedStop = {...STOP_C, address: 'Local'};
+
+        expect(mergeStops([STOP_A, STOP_B, editedStop], [STOP_A, STOP_B])).toEqual([
+            STOP_A,
+            STOP_B,
+            {...editedStop, id: null},
+        ]);
+    });
+
+    it('keeps a remotely edited stop that was removed locally', () => {
+        const editedStop = {...STOP_C, address: 'Remote'};
+
+        expect(mergeStops([STOP_A, STOP_B], [STOP_A, STOP_B, editedStop])).toEqual([STOP_A, STOP_B, editedStop]);
+    });
+});
