@@ -4,7 +4,15 @@ import type {AddressInfo} from 'node:net';
 import {parse as parseQuery} from 'node:querystring';
 import {text} from 'node:stream/consumers';
 import {setTimeout} from 'node:timers/promises';
-import {getFaultsAfterRequest, NO_FAULTS, selectFaultResponse, type ApiFaults, type JsonResponse} from './faults';
+import {z} from 'zod';
+import {
+    apiFaultsSchema,
+    getFaultsAfterRequest,
+    NO_FAULTS,
+    selectFaultResponse,
+    type ApiFaults,
+    type JsonResponse,
+} from './faults';
 import {FILES_BY_URL} from './fixtureFiles';
 import {createFixtures, type Fixtures} from './fixtures';
 import {createErrorResponse, ROUTES} from './routes';
@@ -62,8 +70,11 @@ export class FakeApi {
     }
 
     private async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
-        await setTimeout(this.faults.delayMs, undefined, {ref: false});
-        const file = FILES_BY_URL.get(request.url ?? '');
+        const url = request.url ?? '';
+        if (!url.startsWith('/dev/')) {
+            await setTimeout(this.faults.delayMs, undefined, {ref: false});
+        }
+        const file = FILES_BY_URL.get(url);
         if (file && this.faults.errorStatus !== 500) {
             response.writeHead(200, {'Content-Type': file.contentType}).end(file.text);
             return;
@@ -78,16 +89,29 @@ export class FakeApi {
         const [path, query] = (request.url ?? '').split('?');
         const route = `${request.method} ${path.replace(UUID_PATTERN, ':id')}`;
         const body = JSON.parse((await text(request)) || '{}');
-        if (path === '/dev/clock') {
-            this.clockOffsetMs += body.advanceMs ?? 0;
-            return {status: 200, body: {offsetMs: this.clockOffsetMs}};
-        }
         this.faults = getFaultsAfterRequest(this.faults, path);
         return (
+            this.handleDevRoute(route, body) ??
             selectFaultResponse(this.faults, request.headers.authorization !== undefined) ??
             this.stubbedResponses.get(route) ??
             ROUTES[route]?.(this.fixtures, {id: path.match(UUID_PATTERN)?.[0], query: parseQuery(query), body}) ??
             createErrorResponse('not_found', `The fake API has no route ${route}`)
         );
+    }
+
+    private handleDevRoute(route: string, body: {advanceMs?: number}): JsonResponse | null {
+        if (route === 'GET /dev/clock' || route === 'POST /dev/clock') {
+            this.clockOffsetMs += body.advanceMs ?? 0;
+            return {status: 200, body: {offsetMs: this.clockOffsetMs}};
+        }
+        if (route === 'POST /dev/faults') {
+            const {data: faults, error} = apiFaultsSchema.safeParse(body);
+            if (error) {
+                return createErrorResponse('invalid_input', z.prettifyError(error));
+            }
+            this.setFaults(faults);
+            return {status: 200, body: faults};
+        }
+        return null;
     }
 }

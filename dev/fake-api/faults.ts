@@ -1,17 +1,21 @@
 import type {ErrorResponse} from '@miette/domain';
+import {z} from 'zod';
 
-export interface ApiFaults {
-    delayMs: number;
+const MAX_DELAY_MS = 600_000;
+
+export const apiFaultsSchema = z.object({
+    delayMs: z.int().min(0).max(MAX_DELAY_MS).default(0),
     /** 500 fails every request. 401 acts as an expired token: it fails requests with a token until the next sign-in. */
-    errorStatus: 401 | 500 | null;
-}
+    errorStatus: z.literal([401, 500, null]).default(null),
+});
+export type ApiFaults = z.infer<typeof apiFaultsSchema>;
 
 export interface JsonResponse {
     status: number;
     body?: unknown;
 }
 
-export const NO_FAULTS: ApiFaults = {delayMs: 0, errorStatus: null};
+export const NO_FAULTS = apiFaultsSchema.parse({});
 
 const SIGN_IN_PATHS = ['/auth/code/verify', '/auth/passkey/sign-in/verify'];
 
