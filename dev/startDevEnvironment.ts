@@ -7,7 +7,7 @@ import type {PreviewStatus, SignInCode} from './preview/routes';
 import {createPreviewConfig} from './preview/server/createPreviewConfig';
 import {startViteServer} from './preview/server/startViteServer';
 import {startDevServer, type DevServer, type DevServerOptions} from './server';
-import {findSignInCode, type Inbox} from './server/Inbox';
+import type {Inbox} from './server/Inbox';
 
 export interface DevEnvironment {
     server: DevServer;
@@ -21,9 +21,11 @@ function createBackOfficeConfig(apiUrl: string): InlineConfig {
 }
 
 async function findNewestCode(inbox: Inbox): Promise<SignInCode | null> {
-    const email = (await inbox.listEmails()).findLast(({subject}) => /^\d{6}\b/.test(subject))?.to;
-    const code = email && (await findSignInCode(inbox, email));
-    return email && code ? {email, code} : null;
+    const codes = (await inbox.listEmails()).flatMap(({to, subject}) => {
+        const code = /^\d{6}\b/.exec(subject)?.[0];
+        return code ? [{email: to, code}] : [];
+    });
+    return codes.at(-1) ?? null;
 }
 
 /** Starts the API, the inbox, the back office and the preview. */

@@ -15,7 +15,7 @@ export function PreviewPage(): ReactElement {
     const phone = usePolledValue(() => frameRef.current?.contentWindow?.previewPhone);
     return (
         <main>
-            <div className="phone" style={PHONE_SIZES[sizeName]}>
+            <div className="phone" data-size={sizeName} style={PHONE_SIZES[sizeName]}>
                 <iframe ref={frameRef} title="Phone" src="/phone.html" />
             </div>
             <aside>
@@ -28,24 +28,27 @@ export function PreviewPage(): ReactElement {
                 </header>
                 {phone && (
                     <div className="groups">
-                        <SignInControls />
-                        <ClockControls phone={phone} />
-                        <RouteControls phone={phone} />
-                        <NetworkControls phone={phone} />
-                        <DeviceControls phone={phone}>
-                            <SegmentedControl
-                                label="Screen"
-                                value={sizeName}
-                                options={[
-                                    ['390x844', '390 × 844'],
-                                    ['320x568', '320 × 568'],
-                                ]}
-                                onChange={setSizeName}
-                            />
-                            <button onClick={() => frameRef.current?.contentWindow?.location.reload()}>
-                                Restart the app
-                            </button>
-                        </DeviceControls>
+                        <div>
+                            <SignInControls />
+                            <RouteControls phone={phone} />
+                        </div>
+                        <div>
+                            <ClockControls phone={phone} /> <NetworkControls phone={phone} />
+                            <DeviceControls phone={phone}>
+                                <SegmentedControl
+                                    label="Screen"
+                                    value={sizeName}
+                                    options={[
+                                        ['390x844', '390 × 844'],
+                                        ['320x568', '320 × 568'],
+                                    ]}
+                                    onChange={setSizeName}
+                                />
+                                <button onClick={() => frameRef.current?.contentWindow?.location.reload()}>
+                                    Restart the app
+                                </button>
+                            </DeviceControls>
+                        </div>
                     </div>
                 )}
             </aside>

@@ -8,7 +8,7 @@ body {
 main {
     display: flex;
     gap: 48px;
-    justify-content: center;
+    justify-content: safe center;
     align-items: start;
     padding: 20px 32px;
 }
@@ -22,6 +22,10 @@ main {
     border: 10px solid var(--text);
     border-radius: 44px;
     box-shadow: 0 16px 48px #22201c33;
+
+    &[data-size='320x568'] {
+        border-radius: 20px;
+    }
 
     iframe {
         display: block;
@@ -85,8 +89,9 @@ ol {
 }
 
 .groups {
-    columns: 320px;
-    gap: 16px;
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
+    column-gap: 16px;
 }
 
 .group {
@@ -97,7 +102,6 @@ ol {
     border: 1px solid var(--border);
     border-radius: 16px;
     background: var(--card);
-    break-inside: avoid;
 }
 
 .row,

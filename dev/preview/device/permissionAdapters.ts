@@ -34,6 +34,8 @@ export class BrowserLocationProvider extends FakeLocationProvider {
         super();
         observeDevice('isLocationAllowed', () => this.sendUpdate(getLocationUpdate()));
         observeDevice('position', () => this.sendUpdate(getLocationUpdate()));
+        // A phone's watch resumes with a new fix.
+        appLifecycle.subscribeToForeground(isForeground => isForeground && this.sendUpdate(getLocationUpdate()));
     }
 
     override openSettings(): Promise<void> {
