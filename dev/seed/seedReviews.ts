@@ -21,7 +21,7 @@ const DAYS_PER_WEEK = 7;
 type StoredTour = TourInput & {id: string};
 
 /** The booking has no PaymentIntent, so it cannot be refunded. */
-function createCompletedBooking(
+export function createCompletedBooking(
     tour: StoredTour,
     userId: string,
     bookingReference: string,
