@@ -32,13 +32,16 @@ export function getInstant(date: string, time: string, timezone: string): Date {
     return moment.tz(`${date}T${time}`, timezone).toDate();
 }
 
+// Calendar arithmetic is in UTC, where the device's time zone cannot shift a day. It avoids moment, because one
+// availability request makes thousands of these calls.
 export function addDays(date: string, dayCount: number): string {
-    return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+    const epochMs = Date.parse(date) + dayCount * MINUTES_PER_DAY * MS_PER_MINUTE;
+    return new Date(epochMs).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: string): number {
-    return moment.utc(date).day();
+    return new Date(date).getUTCDay();
 }
 
 /** Converts `HH:mm` to minutes after midnight. */
