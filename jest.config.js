@@ -34,7 +34,7 @@ module.exports = {
     projects: [
         createNodeProject('domain', ['<rootDir>/domain/__tests__/**/*.test.ts']),
         createNodeProject('server', ['<rootDir>/server/__tests__/**/*.test.ts']),
-        createNodeProject('tools', ['<rootDir>/{admin,dev,scripts}/__tests__/**/*.test.ts']),
+        createNodeProject('tools', ['<rootDir>/{admin,bench,dev,scripts}/__tests__/**/*.test.ts']),
         createAppProject('ios', ['<rootDir>/__tests__/**/*.test.{ts,tsx}']),
         createAppProject('android', ['<rootDir>/__tests__/{acceptance,adapters}/**/*.test.{ts,tsx}']),
     ],
