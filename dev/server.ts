@@ -19,6 +19,7 @@ const FORWARDED_VARIABLES = [
     'IOS_APP_IDS',
     'ANDROID_PACKAGE_NAME',
     'ANDROID_CERT_FINGERPRINTS',
+    'MAP_DIR',
 ];
 
 export interface DevServerOptions {

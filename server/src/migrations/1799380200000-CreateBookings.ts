@@ -29,7 +29,8 @@ export class CreateBookings1799380200000 implements MigrationInterface {
             UNIQUE KEY bookings_payment (paymentRef),
             KEY bookings_user (userId, closesAt, id),
             KEY bookings_tour (tourId, date),
-            KEY bookings_date (date, status, tourId, partySize),
+            KEY bookings_date (date, id),
+            KEY bookings_attendance (date, tourId, status, partySize),
             KEY bookings_status (status, createdAt),
             FOREIGN KEY (userId) REFERENCES users (id) ON DELETE SET NULL,
             FOREIGN KEY (tourId) REFERENCES tours (id)
@@ -86,7 +87,7 @@ export class CreateBookings1799380200000 implements MigrationInterface {
             anomalyReason VARCHAR(30),
             needsReview BOOLEAN NOT NULL,
             UNIQUE KEY redemptions_replay (bookingId, stopId, redeemedAt, method),
-            KEY redemptions_statement (shopId, statementMonth),
+            KEY redemptions_statement (shopId, statementMonth, redeemedAt, id, bookingId, portionCount, ratePerPortionCents),
             KEY redemptions_review (needsReview, id),
             FOREIGN KEY (bookingId) REFERENCES bookings (id),
             FOREIGN KEY (stopId) REFERENCES stops (id),
