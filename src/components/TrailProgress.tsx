@@ -3,14 +3,23 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Circle, Line, Svg} from 'react-native-svg';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {colors, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 
 const DOT_SIZE = 12;
 const DOT_RADIUS = DOT_SIZE / 2;
 
+interface TrailProgressProps {
+    label: string;
+    /** Shown in place of `label` at a large text size. */
+    shortLabel: string;
+    doneFlags: boolean[];
+}
+
 /** A progress bar drawn as the dotted trail, with one large dot for each step. */
-export function TrailProgress({label, doneFlags}: {label: string; doneFlags: boolean[]}): ReactElement {
+export function TrailProgress({label, shortLabel, doneFlags}: TrailProgressProps): ReactElement {
+    const hasLargeText = useHasLargeText();
     return (
         <View
             accessible
@@ -21,7 +30,7 @@ export function TrailProgress({label, doneFlags}: {label: string; doneFlags: boo
             aria-valuenow={doneFlags.filter(Boolean).length}
             style={styles.container}>
             <AppText variant="caption" style={styles.label}>
-                {label}
+                {hasLargeText ? shortLabel : label}
             </AppText>
             <View style={styles.trail}>
                 <Svg width="100%" height={DOT_SIZE} style={StyleSheet.absoluteFill}>
@@ -58,8 +67,9 @@ export function TrailProgress({label, doneFlags}: {label: string; doneFlags: boo
 export function WalkProgress({stops, progress}: {stops: Stop[]; progress: StopProgress[]}): ReactElement {
     const {t} = useTranslation();
     const doneFlags = stops.map(stop => findStopProgress(progress, stop.id) !== null);
-    const label = t('tour.progress', {count: doneFlags.filter(Boolean).length, stopCount: stops.length});
-    return <TrailProgress label={label} doneFlags={doneFlags} />;
+    const doneCount = doneFlags.filter(Boolean).length;
+    const label = t('tour.progress', {count: doneCount, stopCount: stops.length});
+    return <TrailProgress label={label} shortLabel={`${doneCount}/${stops.length}`} doneFlags={doneFlags} />;
 }
 
 const styles = StyleSheet.create({

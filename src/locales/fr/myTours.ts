@@ -22,11 +22,11 @@ export const myTours: typeof en.myTours = {
     sync: {
         local: 'Enregistré sur ce téléphone',
         synced: 'Progression synchronisée',
-        signInRequired: 'Reconnectez-vous pour synchroniser. Vos balades téléchargées restent disponibles.',
+        signInRequired: 'Reconnectez-vous pour synchroniser. Vos balades restent accessibles.',
     },
     download: {
         start: 'Télécharger la balade',
-        retry: 'Relancer le téléchargement',
+        retry: 'Relancer',
         missing: 'Baladez-vous sans réseau',
         downloading: 'Téléchargement en cours',
         ready: 'Disponible hors ligne',

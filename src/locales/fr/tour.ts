@@ -99,7 +99,7 @@ export const tour: typeof en.tour = {
         questionCount_other: 'Quiz · {{count}} questions',
         position: 'Question {{position}} sur {{total}}',
         correct: 'Bonne réponse\u00a0!',
-        incorrect: 'Pas tout à fait. La bonne réponse\u00a0: {{answer}}',
+        incorrect: 'Pas tout à fait. La bonne réponse est «\u00a0{{answer}}\u00a0».',
         next: 'Question suivante',
         showScore: 'Voir mon score',
         perfectScore: 'Un sans-faute. Rien ne vous échappe\u00a0!',

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {BookingAddresses} from '../../components/BookingAddresses';
 import {BookingGate} from '../../components/BookingGate';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -17,6 +18,7 @@ import {SupportRows} from '../../components/SupportRows';
 import {SignInBanner} from '../../components/SyncStatus';
 import type {ScreenParams} from '../../definitions/screens';
 import type {LocalBooking} from '../../entities/LocalBooking';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useFormatters, useLocale} from '../../hooks/useLocale';
 import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
@@ -26,7 +28,6 @@ import {USER_QUERY} from '../../services/queryCache';
 import {spacing} from '../../styles/theme';
 import {canWriteReview} from '../../utils/canWriteReview';
 import {BookingAction, hasBookingAction} from './BookingAction';
-import {BookingAddresses} from '../../components/BookingAddresses';
 import {BookingCover} from './BookingCover';
 import {BookingNotices} from './BookingNotices';
 import {BookingStatusBadge} from './BookingStatusBadge';
@@ -70,6 +71,7 @@ function BookingDetail({booking}: {booking: LocalBooking}): ReactElement {
     const {t} = useTranslation();
     const now = useNow();
     const {pushScreen} = useNavigation();
+    const hasLargeText = useHasLargeText();
     const {bookings} = useServices();
     // The screen shows the stored booking, so a failed refresh needs no error state.
     const refresh = useQuery({
@@ -79,7 +81,7 @@ function BookingDetail({booking}: {booking: LocalBooking}): ReactElement {
     const status = getBookingStatus(booking, now);
     return (
         <Screen
-            header={<BookingCover booking={booking} style={styles.cover} />}
+            header={!hasLargeText && <BookingCover booking={booking} style={styles.cover} />}
             footer={hasBookingAction(booking, status) && <BookingAction booking={booking} now={now} />}
             refreshControl={useRefreshControl(refresh.refetch)}>
             <BookingNotices booking={booking} now={now} />

@@ -85,7 +85,7 @@ function BookingList(): ReactElement {
                 </>
             }
             footer={
-                pages.isFetchingNextPage ? <InlineQueryState error={null} onRetry={pages.refreshPages} /> : undefined
+                pages.hasNextPage ? <InlineQueryState error={pages.error} onRetry={pages.fetchNextPage} /> : undefined
             }
             emptyState={
                 <EmptyState

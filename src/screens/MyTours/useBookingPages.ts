@@ -8,8 +8,9 @@ const QUERY_KEY = [USER_QUERY, 'bookingPages'];
 interface BookingPages {
     /** True until the first page has arrived or failed. */
     isPending: boolean;
-    isFetchingNextPage: boolean;
+    hasNextPage: boolean;
     error: Error | null;
+    fetchNextPage(): void;
     refreshPages(): Promise<void>;
     handleEndReached(): void;
 }
@@ -18,7 +19,7 @@ interface BookingPages {
 export function useBookingPages(rowCount: number): BookingPages {
     const {bookings, queryClient, session} = useServices();
     const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
-    const {error, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage, isPending, data} = useInfiniteQuery({
+    const {error, fetchNextPage, hasNextPage, isFetching, isPending, data} = useInfiniteQuery({
         queryKey: QUERY_KEY,
         queryFn: ({pageParam}) => (pageParam === '' ? bookings.refreshBookings() : bookings.fetchPage(pageParam)),
         initialPageParam: '',
@@ -49,8 +50,9 @@ export function useBookingPages(rowCount: number): BookingPages {
 
     return {
         isPending,
-        isFetchingNextPage,
+        hasNextPage,
         error,
+        fetchNextPage,
         refreshPages() {
             setRowCountAtEnd(null);
             return queryClient.resetQueries({queryKey: QUERY_KEY});

@@ -59,6 +59,7 @@ function Quiz({booking, stop}: StopProps): ReactElement {
         <Screen key={questionIndex} footer={nextButton}>
             <TrailProgress
                 label={t('tour.quiz.position', {position: questionIndex + 1, total: questions.length})}
+                shortLabel={`${questionIndex + 1}/${questions.length}`}
                 doneFlags={questions.map((_question, index) => index < answerIndexes.length)}
             />
             <QuizQuestionView question={questions[questionIndex]} answerIndex={answerIndex} onAnswer={answerQuestion} />

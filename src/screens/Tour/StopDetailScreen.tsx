@@ -10,6 +10,7 @@ import {PhotoGallery} from '../../components/PhotoGallery';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import type {ScreenParams} from '../../definitions/screens';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useLocale} from '../../hooks/useLocale';
 import {useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
@@ -35,6 +36,8 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
     const locale = useLocale();
     const now = useNow();
     const {backgroundTasks, progress, tourFiles} = useServices();
+    // At a large text size, pinned redeem controls would cover most of a small screen.
+    const isActionInline = useHasLargeText() && stop.type === 'food';
     const {timezone} = booking.tour;
     const photos = stop.photoUrls.map(url => ({
         url: tourFiles.resolveMediaUrl(booking, url),
@@ -46,10 +49,9 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
         [backgroundTasks, booking.id, progress, stop.id],
     );
 
+    const action = <StopAction booking={booking} content={content} stop={stop} />;
     return (
-        <Screen
-            header={photos.length > 0 && <PhotoGallery photos={photos} />}
-            footer={<StopAction booking={booking} content={content} stop={stop} />}>
+        <Screen header={photos.length > 0 && <PhotoGallery photos={photos} />} footer={!isActionInline && action}>
             <AllergyWarning allergens={listAllergens([stop])} />
             <View style={styles.heading}>
                 <IconText icon={STOP_TYPE_ICONS[stop.type]} variant="overline" color={colors.primary}>
@@ -66,6 +68,7 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
                 <OpeningBadge state={getStopOpeningState(stop, timezone, now)} timezone={timezone} />
             </View>
             {stop.type === 'food' && <TastingCard stop={stop} partySize={booking.partySize} />}
+            {isActionInline && action}
             <AppText>{stop.description[locale]}</AppText>
             {stop.audioUrl && <NarrationCard booking={booking} stop={stop} mediaUrl={stop.audioUrl[locale]} />}
             <TextSection title={t('tour.stop.directions')} text={stop.walkingDirections} />

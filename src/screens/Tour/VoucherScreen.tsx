@@ -104,8 +104,13 @@ const styles = StyleSheet.create({
         justifyContent: 'space-evenly',
         gap: spacing.sm,
         paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
+        paddingTop: spacing.sm,
     },
     summary: {textAlign: 'center'},
-    action: {marginHorizontal: spacing.md, borderRadius: radii.control, backgroundColor: colors.card},
+    action: {
+        marginTop: spacing.sm,
+        marginHorizontal: spacing.md,
+        borderRadius: radii.control,
+        backgroundColor: colors.card,
+    },
 });

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import type {LocalBooking} from '../../../entities/LocalBooking';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useNavigation} from '../../../hooks/useNavigation';
 import {useNow} from '../../../hooks/useNow';
 import {MapPanel} from './MapPanel';
@@ -13,6 +14,7 @@ import {MapPanel} from './MapPanel';
 export function EndOfWalkCard({booking}: {booking: LocalBooking}): ReactElement {
     const {t} = useTranslation();
     const {pushScreen} = useNavigation();
+    const hasLargeText = useHasLargeText();
     const isClosed = isBookingClosed(booking, useNow());
     const action = canReviewBooking(booking) && (
         <Button
@@ -23,7 +25,7 @@ export function EndOfWalkCard({booking}: {booking: LocalBooking}): ReactElement 
     return (
         <MapPanel syncState={booking.syncState} action={action}>
             {booking.status === 'completed' ? (
-                <AppText variant="title" role="heading">
+                <AppText variant={hasLargeText ? 'strong' : 'title'} role="heading">
                     {t('tour.map.allDone')}
                 </AppText>
             ) : (

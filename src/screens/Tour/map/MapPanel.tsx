@@ -32,7 +32,13 @@ export function MapPanel({syncState, children, action}: MapPanelProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-    panel: {maxHeight: '58%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border},
+    panel: {
+        flexShrink: 1,
+        maxHeight: '58%',
+        backgroundColor: colors.card,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+    },
     content: {paddingHorizontal: spacing.md, paddingTop: spacing.md, gap: spacing.sm + spacing.xs},
     action: {paddingHorizontal: spacing.md, paddingTop: spacing.sm + spacing.xs},
 });

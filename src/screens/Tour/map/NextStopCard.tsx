@@ -76,9 +76,11 @@ export function NextStopCard({booking, content, stop, routeIndex, onOpenStop}: N
                     <Photo url={photoUrl ? tourFiles.resolveMediaUrl(booking, photoUrl) : null} style={styles.photo} />
                 )}
                 <View style={styles.text}>
-                    <AppText variant="overline" color={colors.primary}>
-                        {t('tour.map.nextStop', {type: t(`common.stopTypes.${stop.type}`)})}
-                    </AppText>
+                    {!hasLargeText && (
+                        <AppText variant="overline" color={colors.primary}>
+                            {t('tour.map.nextStop', {type: t(`common.stopTypes.${stop.type}`)})}
+                        </AppText>
+                    )}
                     <AppText variant={hasLargeText ? 'strong' : 'title'} role="heading">
                         {stop.name[locale]}
                     </AppText>

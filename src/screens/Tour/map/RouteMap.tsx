@@ -23,7 +23,7 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
     const {t} = useTranslation();
     const locale = useLocale();
     const {adapters, location} = useServices();
-    const {styleJson, attribution} = useMapStyle(booking);
+    const mapStyle = useMapStyle(booking);
     const {stops, route} = content;
     const currentLeg = useMemo(
         () => (nextStop ? getLegPolyline(routeIndex, stops.indexOf(nextStop)) : []),
@@ -42,6 +42,10 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
         };
     }
 
+    if (!mapStyle) {
+        return <View style={styles.map} />;
+    }
+    const {styleJson, attribution} = mapStyle;
     return (
         <View style={styles.map} onLayout={refitCamera}>
             <adapters.MapView
@@ -69,7 +73,7 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
 export const RouteMap = memo(RouteMapView);
 
 const styles = StyleSheet.create({
-    map: {flex: 1, overflow: 'hidden'},
+    map: {flex: 1, minHeight: 200, overflow: 'hidden'},
     controls: {position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.sm},
     attribution: {
         position: 'absolute',

@@ -29,10 +29,13 @@ function readAttribution(styleJson: string): string {
         .replace(/&copy;/g, '©');
 }
 
-/** Returns a plain background until the city's style has loaded, and also when it cannot be loaded. */
-export function useMapStyle(booking: LocalBooking): LoadedMapStyle {
+/**
+ * Returns null while a downloaded style is read from disk. Returns a plain background while a style is fetched from
+ * the server, and when it cannot be loaded.
+ */
+export function useMapStyle(booking: LocalBooking): LoadedMapStyle | null {
     const {tourFiles} = useServices();
-    const {data} = useQuery({
+    const {data, isPending} = useQuery({
         queryKey: ['mapStyle', booking.content?.map?.version, booking.fileState],
         queryFn: async (): Promise<LoadedMapStyle> => {
             const styleJson = await tourFiles.readMapStyle(booking);
@@ -41,5 +44,5 @@ export function useMapStyle(booking: LocalBooking): LoadedMapStyle {
         placeholderData: keepPreviousData,
         staleTime: Infinity,
     });
-    return data ?? PLAIN_STYLE;
+    return isPending && booking.fileState === 'verified' ? null : (data ?? PLAIN_STYLE);
 }

@@ -46,7 +46,7 @@ function StickerButton({availability, isScanning, startScan}: StickerScanner): R
     }
 }
 
-/** Keeps the allergens in view beside the swipe. At a large text size it would cover the tasting's own card. */
+/** Keeps the allergens in view beside the swipe. At a large text size the tasting's own card is beside it. */
 function AllergenSummary({stop}: {stop: Stop}): ReactElement | null {
     const {t} = useTranslation();
     const allergens = listAllergens([stop]);

@@ -40,7 +40,7 @@ function MarkVisitedButton({booking, stop}: StopProps): ReactElement {
     );
 }
 
-/** The footer of Stop Detail: the stop's result once it is done, and otherwise the action that completes it. */
+/** The stop's result once it is done, and otherwise the action that completes it. */
 export function StopAction(stopProps: StopProps): ReactElement {
     const {booking, stop} = stopProps;
     const {t} = useTranslation();

@@ -4,7 +4,8 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {colors, PRESSED_OPACITY, radii, spacing} from '../../../styles/theme';
 
-const THUMB_SIZE = 52;
+/** Wide enough that its centre is clear of Android's back gesture at the screen's edge. */
+const THUMB_WIDTH = 64;
 const TRACK_PADDING = spacing.xs;
 const MIN_TRAVEL_FRACTION = 0.8;
 
@@ -20,7 +21,6 @@ interface SwipeControlProps {
     onActivate(): void;
 }
 
-/** Place it outside any scroll view, so that no scroll gesture reaches it. */
 export function SwipeControl({
     label,
     hint,
@@ -33,13 +33,15 @@ export function SwipeControl({
     const [maxOffsetX, setMaxOffsetX] = useState(0);
     const origin = useRef({pageX: 0, pageY: 0});
     const labelOpacity = offsetX.interpolate({
-        inputRange: [0, THUMB_SIZE * 2],
+        inputRange: [0, THUMB_WIDTH * 2],
         outputRange: [1, 0],
         extrapolate: 'clamp',
     });
 
-    function startDrag({nativeEvent: {pageX, pageY}}: GestureResponderEvent): void {
+    /** Returns true, which keeps a native scroll view from taking over the drag. */
+    function startDrag({nativeEvent: {pageX, pageY}}: GestureResponderEvent): boolean {
         origin.current = {pageX, pageY};
+        return true;
     }
 
     function moveThumb({nativeEvent}: GestureResponderEvent): void {
@@ -70,7 +72,7 @@ export function SwipeControl({
             accessibilityActions={[{name: 'activate', label: actionLabel}]}
             onAccessibilityAction={() => onActivate()}
             onAccessibilityTap={() => onActivate()}
-            onLayout={({nativeEvent}) => setMaxOffsetX(nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING)}
+            onLayout={({nativeEvent}) => setMaxOffsetX(nativeEvent.layout.width - THUMB_WIDTH - 2 * TRACK_PADDING)}
             style={[styles.track, isDisabled && styles.disabled]}>
             <Animated.View style={{opacity: labelOpacity}}>
                 <AppText variant="strong" color={colors.onPrimary} style={styles.label}>
@@ -97,19 +99,20 @@ export function SwipeControl({
 
 const styles = StyleSheet.create({
     track: {
-        minHeight: THUMB_SIZE + 2 * TRACK_PADDING,
+        minHeight: 60,
+        paddingVertical: TRACK_PADDING,
         justifyContent: 'center',
         borderRadius: radii.card,
         backgroundColor: colors.primary,
     },
     disabled: {opacity: PRESSED_OPACITY},
-    label: {paddingLeft: THUMB_SIZE + spacing.sm, paddingRight: spacing.md, textAlign: 'center'},
+    label: {paddingLeft: THUMB_WIDTH + spacing.sm, paddingRight: spacing.sm, textAlign: 'center'},
     thumb: {
         position: 'absolute',
         top: TRACK_PADDING,
         bottom: TRACK_PADDING,
         left: TRACK_PADDING,
-        width: THUMB_SIZE,
+        width: THUMB_WIDTH,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.control,
