@@ -28,6 +28,8 @@ runUntilInterrupted(async cleanups => {
     // MapLibre needs WebGL, which a machine without a GPU only has through SwiftShader.
     const browser = await chromium.launch({executablePath, args: ['--enable-unsafe-swiftshader'], handleSIGINT: false});
     cleanups.addCleanup(() => browser.close());
+    const interruption = new AbortController();
+    cleanups.addCleanup(async () => interruption.abort());
 
     let screenshotCount = 0;
     let failureCount = 0;
@@ -38,11 +40,12 @@ runUntilInterrupted(async cleanups => {
             screenshotCount += paths.length;
             console.log(`ok      ${label}: ${paths.map(path => basename(path)).join(' ')}`);
         } catch (error) {
+            interruption.signal.throwIfAborted();
             failureCount++;
             console.error(`FAILED  ${label}: ${error instanceof Error ? error.stack || error.message : error}`);
         }
     }
-    await pMap(runs, reportRun, {concurrency: options.concurrency});
+    await pMap(runs, reportRun, {concurrency: options.concurrency, signal: interruption.signal});
 
     console.log(
         `${screenshotCount} screenshots in ${options.outputDirectory}; ${failureCount} of ${runs.length} runs failed`,

@@ -64,7 +64,8 @@ export async function runScenario(
         await Promise.race([rejectOnPageError(page), runSteps()]);
         return writer.writtenPaths;
     } catch (error) {
-        await page.screenshot({path: failurePath});
+        // A crashed page cannot be captured, and `error` says why.
+        await page.screenshot({path: failurePath}).catch(() => undefined);
         throw error;
     } finally {
         await page.close();
