@@ -60,3 +60,14 @@ test('the app fills a phone-sized window', async ({environment, page}) => {
 
     expect(await page.getByTitle('Phone').boundingBox()).toEqual({x: 0, y: 0, width: 360, height: 740});
 });
+
+test('downloaded narration plays in airplane mode', async ({customer, phone}) => {
+    const {bookingId, stops} = await customer.createStartedBooking();
+    await phone.setNetworkMode('offline');
+    await phone.openModal('Tour/StopDetail', {bookingId, stopId: stops[0].id});
+
+    await phone.pressButton('Play audio');
+
+    const getPositionSec = () => phone.runInApp(({services}) => services.narration.state.getState().positionSec);
+    await expect.poll(getPositionSec).toBeGreaterThan(0);
+});

@@ -35,6 +35,7 @@ function PositionControls({phone: {deviceStore}, polyline}: {phone: PreviewPhone
                     onChange={event => setPosition(ruler.along(line, event.target.valueAsNumber))}
                 />
             </label>
+            {!position && <p>The phone has no GPS fix. Drag the slider or go to a stop.</p>}
             <div className="buttons">
                 <button onClick={() => setPosition(ruler.offset(northernmostPoint, 0, OFF_ROUTE_DISTANCE_M))}>
                     Leave the route
