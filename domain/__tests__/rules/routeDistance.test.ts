@@ -47,6 +47,13 @@ describe('measureDistanceToStop', () => {
         expect(measureDistanceM(corner, [200, -150], 1)).toBe(150);
     });
 
+    it('finds the middle of a long street whose ends are further away than another street', () => {
+        const laterStreet = [1000, 800, 600, 500, 400, 200, 0].map(eastM => [eastM, 100]);
+        const route = createRoute([START, [1000, 0], ...laterStreet], [[0, 100]]);
+
+        expect(measureDistanceM(route, [500, 0], 0)).toBe(1600);
+    });
+
     describe('on a loop', () => {
         const loop = createRoute([START, EAST, NORTH_EAST, NORTH, START], [START, NORTH, START]);
 

@@ -11,12 +11,19 @@ const SAME_STREET_TOLERANCE_M = 25;
 /** `[lng, lat]`, the order that cheap-ruler uses. */
 type Point = [number, number];
 
+/** The consecutive segments between two of the route's points. */
+interface RouteSection {
+    startIndex: number;
+    endIndex: number;
+}
+
 /** What `measureDistanceToStop` needs, calculated once for a tour. */
 export interface RouteIndex {
     ruler: CheapRuler;
     points: Point[];
     /** Distance along the route from its start to each of `points`. */
     pointOffsetsM: number[];
+    sections: RouteSection[];
     stopPoints: Point[];
     /** Distance along the route from its start to each stop; never decreases. */
     stopOffsetsM: number[];
@@ -81,10 +88,14 @@ function assignStopsToSegments(line: RouteLine, stopPoints: Point[]): number[] {
         const stopCostsM = listDeviationsM(line, stopPoint).map(Math.round);
         let earlierSegmentsCostM = Infinity;
         costsM[stopIndex - 1]?.forEach((previousCostM, segmentIndex) => {
+            if (previousCostM >= earlierSegmentsCostM) {
+                stopCostsM[segmentIndex] += earlierSegmentsCostM;
+                return;
+            }
             const previousOffsetM = projectOntoSegment(line, segmentIndex, stopPoints[stopIndex - 1]).offsetM;
             const backtrackM = Math.max(previousOffsetM - projectOntoSegment(line, segmentIndex, stopPoint).offsetM, 0);
             stopCostsM[segmentIndex] += Math.min(earlierSegmentsCostM, previousCostM + backtrackM);
-            earlierSegmentsCostM = Math.min(earlierSegmentsCostM, previousCostM);
+            earlierSegmentsCostM = previousCostM;
         });
         costsM.push(stopCostsM);
     });
@@ -94,6 +105,41 @@ function assignStopsToSegments(line: RouteLine, stopPoints: Point[]): number[] {
         segmentIndexes.unshift(candidateCostsM.indexOf(findMinimum(candidateCostsM)));
     }
     return segmentIndexes;
+}
+
+function createSections(segmentCount: number): RouteSection[] {
+    const sectionSize = Math.ceil(Math.sqrt(segmentCount));
+    const sections: RouteSection[] = [];
+    for (let startIndex = 0; startIndex < segmentCount; startIndex += sectionSize) {
+        sections.push({startIndex, endIndex: Math.min(startIndex + sectionSize, segmentCount)});
+    }
+    return sections;
+}
+
+/** Returns the projections onto the nearest segment and those on the same street, in route order. */
+function listNearestProjections(route: RouteIndex, point: Point): Projection[] {
+    const {ruler, points, pointOffsetsM, sections} = route;
+    const startDistancesM = sections.map(({startIndex}) => ruler.distance(point, points[startIndex]));
+    const searchRadiusM = findMinimum(startDistancesM) + SAME_STREET_TOLERANCE_M;
+
+    const segments: {index: number; deviationM: number}[] = [];
+    sections.forEach(({startIndex, endIndex}, sectionIndex) => {
+        // No part of a section is further from its start than the section is long.
+        const lengthM = pointOffsetsM[endIndex] - pointOffsetsM[startIndex];
+        if (startDistancesM[sectionIndex] - lengthM <= searchRadiusM) {
+            for (let index = startIndex; index < endIndex; index++) {
+                segments.push({
+                    index,
+                    deviationM: ruler.pointToSegmentDistance(point, points[index], points[index + 1]),
+                });
+            }
+        }
+    });
+
+    const maxDeviationM = findMinimum(segments.map(({deviationM}) => deviationM)) + SAME_STREET_TOLERANCE_M;
+    return segments
+        .filter(({deviationM}) => deviationM <= maxDeviationM)
+        .map(({index}) => projectOntoSegment(route, index, point));
 }
 
 /** `polyline` has at least two points and `stops` is in tour order. */
@@ -107,7 +153,13 @@ export function createRouteIndex(polyline: Polyline, stops: Coordinates[]): Rout
     });
     const lastIndex = polyline.length - 1;
     const isLoop = line.ruler.distance(line.points[0], line.points[lastIndex]) <= SAME_STREET_TOLERANCE_M;
-    return {...line, stopPoints, stopOffsetsM, loopLengthM: isLoop ? line.pointOffsetsM[lastIndex] : Infinity};
+    return {
+        ...line,
+        sections: createSections(lastIndex),
+        stopPoints,
+        stopOffsetsM,
+        loopLengthM: isLoop ? line.pointOffsetsM[lastIndex] : Infinity,
+    };
 }
 
 /**
@@ -116,19 +168,13 @@ export function createRouteIndex(polyline: Polyline, stops: Coordinates[]): Rout
  */
 export function measureDistanceToStop(route: RouteIndex, position: Coordinates, stopIndex: number): StopDistance {
     const point = convertToPoint(position);
-    const deviationsM = listDeviationsM(route, point);
-    const minDeviationM = findMinimum(deviationsM);
+    const projections = listNearestProjections(route, point);
+    const minDeviationM = findMinimum(projections.map(({deviationM}) => deviationM));
     const straightLineM = route.ruler.distance(point, route.stopPoints[stopIndex]);
     if (minDeviationM > OFF_ROUTE_THRESHOLD_M) {
         return {distanceM: straightLineM, isOffRoute: true};
     }
 
-    const projections: Projection[] = [];
-    deviationsM.forEach((deviationM, segmentIndex) => {
-        if (deviationM <= minDeviationM + SAME_STREET_TOLERANCE_M) {
-            projections.push(projectOntoSegment(route, segmentIndex, point));
-        }
-    });
     const legStartM = route.stopOffsetsM[stopIndex - 1] ?? 0;
     const legEndM = route.stopOffsetsM[stopIndex];
     const isOnLeg = ({offsetM}: Projection): boolean => offsetM >= legStartM && offsetM <= legEndM;
