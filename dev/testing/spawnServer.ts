@@ -74,6 +74,7 @@ export async function spawnServer(options: SpawnOptions = {}): Promise<SpawnedSe
     );
     const exit = new Promise(resolve => child.once('exit', resolve));
     const {apiUrl, databaseUrl, tourId, nowMs, offsetMs} = await waitUntilReady(child);
+    child.stderr?.pipe(process.stderr);
     const devUrl = `${apiUrl}/dev`;
     let advancedMs = 0;
     return {
