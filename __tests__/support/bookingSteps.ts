@@ -16,10 +16,11 @@ import type {TestServer} from './testServer';
 export const ACKNOWLEDGEMENT_LABEL = 'I have read the allergen information for everyone in my group';
 
 export async function openBookingForm(phone: FakePhone, tourTitle = 'Flavours of the Marais') {
-    await renderApp(phone);
+    const services = await renderApp(phone);
     await pressButton(tourTitle);
     await pressButton('Book');
     await findText('Who’s coming?');
+    return services;
 }
 
 export async function openProfile(phone: FakePhone) {

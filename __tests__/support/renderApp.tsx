@@ -2,13 +2,10 @@ import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing
 import {RefreshControl} from 'react-native';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {Navigation} from 'react-native-navigation';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {WixNavigator} from '../../src/adapters/native/WixNavigator';
 import type {TabId} from '../../src/definitions/screens';
 import {startApp, type RunningApp} from '../../src/startApp';
 import type {FakePhone} from './FakePhone';
-
-const WINDOW_METRICS = {frame: {x: 0, y: 0, width: 390, height: 844}, insets: {top: 47, right: 0, bottom: 34, left: 0}};
 
 let running: {app: RunningApp; phone: FakePhone} | null = null;
 
@@ -67,11 +64,7 @@ export async function renderApp(phone: FakePhone) {
     const launchApp = () => {
         running = {app: startApp(phone.createAdapters(createNavigator())), phone};
     };
-    render(
-        <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-            <ApplicationMock entryPoint={launchApp} />
-        </SafeAreaProvider>,
-    );
+    render(<ApplicationMock entryPoint={launchApp} />);
     await waitFor(() => getVisibleScreen().getByTestId('tab.explore'));
     return running!.app.services;
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
-import {colors, MAX_FONT_SCALE, textStyles} from '../styles/theme';
+import {colors, MAX_FONT_SCALE, maxHeadingFontScales, textStyles} from '../styles/theme';
 
 export interface AppTextProps extends TextProps {
     variant?: keyof typeof textStyles;
@@ -8,5 +8,11 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({variant = 'body', color = colors.text, style, ...textProps}: AppTextProps): ReactElement {
-    return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyles[variant], {color}, style]} {...textProps} />;
+    return (
+        <Text
+            maxFontSizeMultiplier={maxHeadingFontScales[variant] ?? MAX_FONT_SCALE}
+            style={[textStyles[variant], {color}, style]}
+            {...textProps}
+        />
+    );
 }

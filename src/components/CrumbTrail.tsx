@@ -1,11 +1,21 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {Path, Svg} from 'react-native-svg';
+import appMark from '../../assets/icons/mark.png';
 import {colors, radii, tones, type Tone} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 
+export type TrailIcon = IconName | 'appMark';
+
+function DiscContent({icon, color}: {icon?: TrailIcon; color: string}): ReactElement {
+    if (icon === 'appMark') {
+        return <Image source={appMark} style={styles.disc} />;
+    }
+    return icon ? <Icon name={icon} size={36} color={color} /> : <ActivityIndicator size="large" color={color} />;
+}
+
 /** Miette's dotted trail, passing through an icon, or through a spinner without one. */
-export function CrumbTrail({icon, tone = 'error'}: {icon?: IconName; tone?: Tone}): ReactElement {
+export function CrumbTrail({icon, tone = 'error'}: {icon?: TrailIcon; tone?: Tone}): ReactElement {
     const {backgroundColor, color} = tones[tone];
     return (
         <View style={styles.frame} aria-hidden>
@@ -20,7 +30,7 @@ export function CrumbTrail({icon, tone = 'error'}: {icon?: IconName; tone?: Tone
                 />
             </Svg>
             <View style={[styles.disc, {backgroundColor}]}>
-                {icon ? <Icon name={icon} size={36} color={color} /> : <ActivityIndicator size="large" color={color} />}
+                <DiscContent icon={icon} color={color} />
             </View>
         </View>
     );

@@ -1,23 +1,24 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {colors, spacing, type Tone} from '../styles/theme';
 import {AppText} from './AppText';
-import {CrumbTrail} from './CrumbTrail';
-import type {IconName} from './Icon';
+import {CrumbTrail, type TrailIcon} from './CrumbTrail';
 
 export interface HeroProps {
     /** Without one, a spinner is shown. */
-    icon?: IconName;
+    icon?: TrailIcon;
     tone?: Tone;
     title: string;
     message?: string | null;
 }
 
-/** A centred icon on the dotted trail, above a heading. */
+/** A centred icon on the dotted trail, above a heading. Large text leaves no room for the icon. */
 export function Hero({icon, tone, title, message}: HeroProps): ReactElement {
+    const hasLargeText = useHasLargeText();
     return (
         <View style={styles.hero}>
-            <CrumbTrail icon={icon} tone={tone} />
+            {!(icon && hasLargeText) && <CrumbTrail icon={icon} tone={tone} />}
             <AppText variant="title" role="heading" style={styles.text}>
                 {title}
             </AppText>

@@ -3,8 +3,8 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Dimensions, StyleSheet} from 'react-native';
+import {initialWindowMetrics, SafeAreaProvider, type Metrics} from 'react-native-safe-area-context';
 import {ComponentIdContext} from '../hooks/useNavigation';
 import {ServicesContext} from '../hooks/useServices';
 import type {Services} from '../services/createServices';
@@ -24,6 +24,12 @@ const componentTheme = createTheme({
     },
 });
 
+/** Without these, a screen renders nothing until its insets are measured. Android has none before its first activity. */
+const initialMetrics: Metrics = initialWindowMetrics ?? {
+    frame: {x: 0, y: 0, ...Dimensions.get('window')},
+    insets: {top: 0, right: 0, bottom: 0, left: 0},
+};
+
 interface ScreenProvidersProps {
     services: Services;
     componentId: string;
@@ -42,7 +48,7 @@ export function ScreenProviders({services, componentId, children}: ScreenProvide
                 <QueryClientProvider client={services.queryClient}>
                     <I18nextProvider i18n={services.i18n}>
                         <ThemeProvider theme={componentTheme}>
-                            <SafeAreaProvider style={styles.screen}>
+                            <SafeAreaProvider initialMetrics={initialMetrics} style={styles.screen}>
                                 <ErrorBoundary
                                     FallbackComponent={CrashFallback}
                                     onError={error => services.adapters.crashReporter.reportError(error)}>

@@ -1,7 +1,7 @@
 import {calculateTotalCents, MIN_PARTY_SIZE, type Availability, type BookingRequest, type Tour} from '@miette/domain';
 import {useMutation} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
-import {v4 as createUuid} from 'uuid';
+import {selectIdempotencyKey} from '../services/checkout';
 import {useNavigation} from './useNavigation';
 import {useServices} from './useServices';
 
@@ -38,18 +38,20 @@ function listTourChanges(previous: Tour, current: Tour): TourChange[] {
 
 export function useBookingForm(tour: Tour, availability: Availability[] = []): BookingForm {
     const navigation = useNavigation();
-    const {signInPrompt} = useServices();
+    const services = useServices();
     const [partySize, setPartySize] = useState(MIN_PARTY_SIZE);
     const [chosenDate, setDate] = useState<string | null>(null);
     const [acknowledgedTour, setAcknowledgedTour] = useState<Tour | null>(null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const idempotencyKeysByRequest = useRef<Record<string, string>>({});
 
+    function showPayment(request: BookingRequest): Promise<void> {
+        const keys = idempotencyKeysByRequest.current;
+        const idempotencyKey = (keys[JSON.stringify(request)] ??= selectIdempotencyKey(services, request));
+        return navigation.showModal('Booking/Payment', {request, idempotencyKey});
+    }
     const submission = useMutation({
-        mutationFn: (request: BookingRequest) => {
-            const idempotencyKey = (idempotencyKeysByRequest.current[JSON.stringify(request)] ??= createUuid());
-            return signInPrompt.runSignedIn(() => navigation.showModal('Booking/Payment', {request, idempotencyKey}));
-        },
+        mutationFn: (request: BookingRequest) => services.signInPrompt.runSignedIn(() => showPayment(request)),
     });
 
     const date = availability.some(day => day.date === chosenDate && day.bookable) ? chosenDate : null;

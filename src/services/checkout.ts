@@ -1,4 +1,5 @@
 import type {Booking, BookingPayment, BookingRequest} from '@miette/domain';
+import {v4 as createUuid} from 'uuid';
 import type {Services} from './createServices';
 
 type CheckoutServices = Pick<Services, 'bookingStore' | 'payments'>;
@@ -14,20 +15,20 @@ function isPendingFor(booking: Booking, request: BookingRequest): boolean {
     );
 }
 
-/**
- * Returns the one booking for `request`, however often it is called. A pending booking from an earlier visit to the
- * form is resumed, and one that was cancelled unpaid is replaced.
- */
+/** Returns a new key, or the id of the pending booking that an earlier visit to the form made for `request`. */
+export function selectIdempotencyKey({bookingStore}: CheckoutServices, request: BookingRequest): string {
+    return bookingStore.listBookings().find(booking => isPendingFor(booking, request))?.id ?? createUuid();
+}
+
+/** Returns the one booking of `idempotencyKey`, however often it is called. One that was cancelled unpaid is replaced. */
 export async function openCheckout(
-    services: CheckoutServices,
+    {bookingStore, payments}: CheckoutServices,
     request: BookingRequest,
     idempotencyKey: string,
 ): Promise<BookingPayment> {
-    const {bookingStore, payments} = services;
-    await bookingStore.loadBookings();
-    const pendingBooking = bookingStore.listBookings().find(booking => isPendingFor(booking, request));
-    let payment = pendingBooking
-        ? await payments.resumePayment(pendingBooking.id)
+    const isBookingId = bookingStore.listBookings().some(({id}) => id === idempotencyKey);
+    let payment = isBookingId
+        ? await payments.resumePayment(idempotencyKey)
         : await payments.createBooking(request, idempotencyKey);
     while (payment.booking.status === 'cancelled' && payment.booking.paidAt === null) {
         // The cancelled booking's id is its replacement's idempotency key, so a retry finds the same replacement.

@@ -37,6 +37,9 @@ export const textStyles = {
     overline: {fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase'},
 } as const satisfies Record<string, TextStyle>;
 
+/** Headings grow less than body text, as in both systems' own type scales, so that long words fit on a line. */
+export const maxHeadingFontScales: Partial<Record<keyof typeof textStyles, number>> = {display: 1.4, title: 1.65};
+
 export const cardStyle = {
     backgroundColor: colors.card,
     borderColor: colors.border,

@@ -1,4 +1,3 @@
-import {act} from '@testing-library/react-native';
 import {copyTour, editTour, sendOperatorRequest} from '../../support/backOffice';
 import {ACKNOWLEDGEMENT_LABEL, openBookingForm, submitBookingForm} from '../../support/bookingSteps';
 import {createCustomer} from '../../support/customers';
@@ -6,25 +5,30 @@ import {findLabel, findRole, findText, pressButton, pressControl} from '../../su
 import {setUpTestServer} from '../../support/testServer';
 
 const server = setUpTestServer();
+let tourId: string;
+
+beforeEach(async () => {
+    tourId = await copyTour(server);
+    await editTour(server, tourId, tour => (tour.title.en = 'Changing tour'));
+});
+
+afterEach(() => editTour(server, tourId, tour => (tour.status = 'draft')));
 
 /** Pays for a tour that `changeTour` changes once the form has loaded, then returns from the 409 to the form. */
-async function payForChangedTour(changeTour: (tourId: string) => Promise<unknown>) {
-    const tourId = await copyTour(server);
-    await editTour(server, tourId, tour => (tour.title.en = tourId));
-    await openBookingForm((await createCustomer(server)).phone, tourId);
+async function payForChangedTour(changeTour: () => Promise<unknown>) {
+    await openBookingForm((await createCustomer(server)).phone, 'Changing tour');
     await findRole('button', 'Next month');
-    await act(() => changeTour(tourId));
+    await changeTour();
     await submitBookingForm(server.getDate());
     await pressButton('Back to booking');
 }
 
-const raisePrice = (tourId: string) =>
-    editTour(server, tourId, tour => (tour.priceTiers[1].pricePerPersonCents = 3800));
+const raisePrice = () => editTour(server, tourId, tour => (tour.priceTiers[1].pricePerPersonCents = 3800));
 
-const addSesame = (tourId: string) =>
+const addSesame = () =>
     editTour(server, tourId, tour => (tour.stops[2].allergens = {contains: ['milk', 'sesame'], mayContain: []}));
 
-const closeToday = (tourId: string) =>
+const closeToday = () =>
     sendOperatorRequest(server, 'PUT', `/tours/${tourId}/calendar`, {
         startDate: server.getDate(),
         endDate: server.getDate(),

@@ -8,6 +8,8 @@ import {
     findText,
     getVisibleScreen,
     pressButton,
+    pressTopBarButton,
+    pullToRefresh,
     renderApp,
     scrollToListEnd,
 } from '../../support/renderApp';
@@ -88,6 +90,21 @@ describe('Tour Detail', () => {
         await openTourDetail(phone);
 
         expect(await findText(/^A croissant, a mansion and a quiz/)).toBeOnTheScreen();
+    });
+
+    it('shows no offline banner for a refresh that failed on an earlier visit', async () => {
+        const phone = await openTourDetail();
+        await findRole('heading', 'Programme');
+        api.setFaults({errorStatus: 500});
+        await pullToRefresh();
+        await findText(/^You’re offline/);
+        await pressTopBarButton('back');
+        phone.network.setMode('unresponsive');
+
+        await pressButton(TOUR_TITLE);
+        await findRole('heading', 'Programme');
+
+        expect(getVisibleScreen().queryByText(/^You’re offline/)).toBeNull();
     });
 
     it('does not offer to book a listed tour that was withdrawn', async () => {

@@ -27,7 +27,7 @@ export const explore: typeof en.explore = {
         pace: 'Sans guide ni groupe',
         paceDetail: 'Flânez à votre rythme entre {{openTime}} et {{closeTime}}.',
         offline: 'Même sans réseau',
-        offlineDetail: 'La carte, les récits et l’audio sont enregistrés sur votre téléphone.',
+        offlineDetail: 'Le plan, les récits et l’audio sont enregistrés sur votre téléphone.',
     },
     programme: {
         title: 'Au programme',
@@ -51,7 +51,7 @@ export const explore: typeof en.explore = {
         count_one: '{{count}} avis',
         count_other: '{{count}} avis',
         moderation: 'Les avis viennent de personnes ayant fait la balade et sont modérés par notre équipe.',
-        dates: 'Balade du {{tourDate}} · Publié le {{publicationDate}}',
+        dates: 'Balade du {{tourDate}} · Publié\u00a0le {{publicationDate}}',
         showAll: 'Voir tous les avis',
         empty: {title: 'Pas encore d’avis', message: 'Faites la balade et laissez le tout premier.'},
     },

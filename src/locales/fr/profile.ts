@@ -23,9 +23,9 @@ export const profile: typeof en.profile = {
     allergies: {
         title: 'Allergies',
         none: 'Aucune',
-        hint: 'Cochez ce que vous ou votre groupe devez éviter. Nous signalons les balades et dégustations concernées et préparons une fiche à montrer au comptoir.',
+        hint: 'Cochez ce que vous ou votre groupe devez éviter. Nous signalons les balades et dégustations concernées et préparons une carte d’allergies à montrer au comptoir.',
         privacy: 'Vos choix ne quittent jamais ce téléphone.',
-        showCard: 'Voir ma fiche',
+        showCard: 'Voir ma carte d’allergies',
     },
     passkeys: {
         title: 'Clés d’accès',
@@ -51,7 +51,7 @@ export const profile: typeof en.profile = {
         removal: {
             title: 'Supprimer ce téléchargement\u00a0?',
             message:
-                'La carte, les photos et l’audio demanderont une connexion. Vous gardez votre réservation et votre progression.',
+                'Le plan, les photos et l’audio demanderont une connexion. Vous gardez votre réservation et votre progression.',
             confirmLabel: 'Supprimer',
         },
     },
@@ -89,7 +89,7 @@ export const profile: typeof en.profile = {
         terms: 'Conditions générales',
         privacy: 'Données personnelles',
         credits: 'Crédits',
-        maps: 'Cartes',
+        maps: 'Cartographie',
         mapCredit: '© les contributeurs d’OpenStreetMap',
         photos: 'Photos',
     },

@@ -12,7 +12,7 @@ export const signIn: typeof en.signIn = {
         submit: 'Recevoir un code',
     },
     code: {
-        title: 'Consultez vos e-mails',
+        title: 'Saisissez votre code',
         message: 'Nous avons envoyé un code à {{codeLength}} chiffres à {{email}}. Il est valable 10 minutes.',
         label: 'Code de connexion',
         incomplete: 'Saisissez les {{codeLength}} chiffres reçus par e-mail.',
@@ -23,12 +23,12 @@ export const signIn: typeof en.signIn = {
     passkey: {
         signIn: 'Utiliser une clé d’accès',
         signInFailed: 'Aucune clé d’accès n’a pu être utilisée sur ce téléphone. Demandez plutôt un code par e-mail.',
-        offerTitle: 'Plus de code à saisir',
+        offerTitle: 'Fini, les codes à saisir',
         explanation:
             'Avec une clé d’accès, vous vous connectez avec votre visage, votre empreinte ou le verrouillage de l’écran.',
         create: 'Créer une clé d’accès',
         creationFailed:
-            'La clé d’accès n’a pas pu être créée. Votre téléphone en a peut-être déjà une, ou son écran n’est pas verrouillé.',
+            'La clé d’accès n’a pas pu être créée. Votre téléphone en a peut-être déjà une, ou n’a pas de code de verrouillage.',
         decline: 'Plus tard',
     },
 };

@@ -6,6 +6,7 @@ import {QueryContent, SkeletonCards} from '../../components/QueryStates';
 import {ScreenHeading} from '../../components/ScreenHeading';
 import {EmptyState} from '../../components/StateViews';
 import {usePosts} from '../../hooks/useCatalogue';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useFormatters} from '../../hooks/useLocale';
 import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 
@@ -13,6 +14,7 @@ export function BlogScreen(): ReactElement {
     const {t} = useTranslation();
     const {formatInstantDate} = useFormatters();
     const navigation = useNavigation();
+    const hasLargeText = useHasLargeText();
     const query = usePosts();
     useScreenTitle(t('common.tabs.blog'));
     return (
@@ -29,7 +31,7 @@ export function BlogScreen(): ReactElement {
                         />
                     )}
                     initialCardCount={3}
-                    header={<ScreenHeading title={t('blog.title')} subtitle={t('blog.subtitle')} />}
+                    header={!hasLargeText && <ScreenHeading title={t('blog.title')} subtitle={t('blog.subtitle')} />}
                     emptyState={
                         <EmptyState icon="newspaper-variant-outline" {...t('blog.empty', {returnObjects: true})} />
                     }

@@ -19,7 +19,7 @@ import {useAvailability, useTourDetail} from '../../hooks/useCatalogue';
 import {useFormatters} from '../../hooks/useLocale';
 import {useScreenTitle} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
-import {colors} from '../../styles/theme';
+import {colors, spacing} from '../../styles/theme';
 import {DatePicker} from './DatePicker';
 import {PartySizeStepper} from './PartySizeStepper';
 import {TourHeader} from './TourHeader';
@@ -38,7 +38,7 @@ function BookingFormContent({tour}: {tour: TourDetail}): ReactElement {
     function handlePay(): void {
         form.submitForm();
         if (form.date === null) {
-            scrollRef.current?.scrollTo({y: dateSectionY.current});
+            scrollRef.current?.scrollTo({y: dateSectionY.current - spacing.md});
         } else {
             // The checkbox is last, and its error or a notice of changes renders after this handler.
             requestAnimationFrame(() => scrollRef.current?.scrollToEnd());

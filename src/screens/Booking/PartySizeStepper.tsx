@@ -10,6 +10,9 @@ import {useFormatters} from '../../hooks/useLocale';
 import {colors, spacing} from '../../styles/theme';
 import {findCheaperTier} from '../../utils/priceRanges';
 
+/** The largest at which no word breaks between the two buttons of a 320 pt screen. */
+const MAX_VALUE_FONT_SCALE = 1.7;
+
 interface PartySizeStepperProps {
     partySize: number;
     priceTiers: PriceTier[];
@@ -35,10 +38,14 @@ export function PartySizeStepper({partySize, priceTiers, onChange}: PartySizeSte
                     onPress={() => changePartySize(partySize - 1)}
                 />
                 <View style={styles.value} accessible>
-                    <AppText variant="strong" style={styles.text}>
+                    <AppText variant="strong" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.text}>
                         {t('common.people', {count: partySize})}
                     </AppText>
-                    <AppText variant="caption" color={colors.secondaryText} style={styles.text}>
+                    <AppText
+                        variant="caption"
+                        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+                        color={colors.secondaryText}
+                        style={styles.text}>
                         {t('booking.party.pricePerPerson', {price: formatPrice(pricePerPersonCents)})}
                     </AppText>
                 </View>

@@ -8,6 +8,7 @@ import {QueryContent, SkeletonCards} from '../../components/QueryStates';
 import {ScreenHeading} from '../../components/ScreenHeading';
 import {EmptyState} from '../../components/StateViews';
 import {useTours} from '../../hooks/useCatalogue';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useLocale} from '../../hooks/useLocale';
 import {useScreenTitle} from '../../hooks/useNavigation';
 import {
@@ -54,6 +55,7 @@ function FilterBar({tours, filters, onChange}: FilterBarProps): ReactElement {
 
 export function ExploreScreen(): ReactElement {
     const {t} = useTranslation();
+    const hasLargeText = useHasLargeText();
     const query = useTours();
     const [filters, setFilters] = useState(NO_FILTERS);
     useScreenTitle(t('common.appName'));
@@ -76,7 +78,9 @@ export function ExploreScreen(): ReactElement {
                     header={
                         <>
                             <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
-                            <ScreenHeading title={t('common.tagline')} subtitle={t('explore.subtitle')} />
+                            {!hasLargeText && (
+                                <ScreenHeading title={t('common.tagline')} subtitle={t('explore.subtitle')} />
+                            )}
                             {tours.length > 0 && <FilterBar tours={tours} filters={filters} onChange={setFilters} />}
                         </>
                     }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {FlatList, Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
@@ -43,9 +43,16 @@ interface FilterChipsProps<Value> {
 
 export function FilterChips<Value extends string>(props: FilterChipsProps<Value>): ReactElement {
     const {label, icon, anyLabel, options, selectedValue, onSelect} = props;
+    const listRef = useRef<FlatList<FilterOption<Value | null>>>(null);
+    useEffect(() => {
+        if (selectedValue === null) {
+            listRef.current?.scrollToOffset({offset: 0});
+        }
+    }, [selectedValue]);
     return (
         <View role="radiogroup" aria-label={label} style={styles.group}>
             <FlatList
+                ref={listRef}
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 contentContainerStyle={styles.chips}

@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AllergyWarning} from '../../components/AllergyWarning';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {hasQueryRefreshFailed, OfflineBanner} from '../../components/OfflineBanner';
@@ -73,6 +74,7 @@ function TourDetailContent({tour, query}: {tour: Tour; query: UseQueryResult<Tou
                 </>
             ) : (
                 <Section title={t('explore.programme.titleWithAllergens')}>
+                    <AllergyWarning allergens={tour.allergens} />
                     <InlineQueryState error={query.error} onRetry={query.refetch} />
                 </Section>
             )}

@@ -32,7 +32,7 @@ export function AboutScreen(): ReactElement {
     );
     return (
         <Screen>
-            <Hero icon="baguette" title={t('common.appName')} message={t('common.tagline')} />
+            <Hero icon="appMark" title={t('common.appName')} message={t('common.tagline')} />
             <ListGroup>
                 <ListRow icon="cellphone" title={t('profile.about.version', {appVersion})} />
                 {renderLink('file-document-outline', termsUrl, t('profile.about.terms'))}

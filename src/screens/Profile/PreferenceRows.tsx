@@ -7,6 +7,7 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
 import {useSettings} from '../../hooks/useSettings';
 import {REMINDER_LEAD_MIN} from '../../services/ReminderService';
+import {formatAllergens} from '../../utils/formatAllergens';
 
 export function PreferenceRows(): ReactElement {
     const {t} = useTranslation();
@@ -37,10 +38,7 @@ export function PreferenceRows(): ReactElement {
                 <ListRow
                     icon="peanut-off-outline"
                     title={t('profile.allergies.title')}
-                    subtitle={
-                        allergens.map(allergen => t(`common.allergens.${allergen}`)).join(', ') ||
-                        t('profile.allergies.none')
-                    }
+                    subtitle={formatAllergens(t, allergens) || t('profile.allergies.none')}
                     onPress={() => navigation.pushScreen('Profile/Allergies', {})}
                 />
                 <SwitchRow

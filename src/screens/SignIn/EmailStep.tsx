@@ -43,7 +43,7 @@ export function EmailStep({initialEmail, onCodeSent, onSignedIn}: EmailStepProps
             footer={
                 <Button label={t('signIn.email.submit')} isLoading={codeRequest.isPending} onPress={requestCode} />
             }>
-            <Hero icon="baguette" title={t('signIn.email.title')} message={t('signIn.email.message')} />
+            <Hero icon="appMark" title={t('signIn.email.title')} message={t('signIn.email.message')} />
             <FormTextField
                 control={form.control}
                 name="email"
