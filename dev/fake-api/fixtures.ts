@@ -15,6 +15,7 @@ export interface Fixtures {
     passkeys: domain.Passkey[];
     /** `POST /bookings` returns the first. */
     bookings: domain.Booking[];
+    progressByBookingId: Partial<Record<string, domain.StopProgress[]>>;
     content: domain.TourContent;
 }
 
@@ -128,6 +129,7 @@ export function createFixtures(now: Date): Fixtures {
                 review: null,
             },
         ],
+        progressByBookingId: {},
         content: CONTENT,
     };
 }

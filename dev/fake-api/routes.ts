@@ -56,11 +56,17 @@ function createBookingResponse({bookings}: Fixtures, {id}: RouteRequest): JsonRe
     return createResponse(domain.bookingSchema, findById(bookings, id));
 }
 
-function createSyncResponse({bookings}: Fixtures, {body}: RouteRequest): JsonResponse {
-    const booking = findById(bookings, body.bookingId);
-    const {startedAt, lastStopOpenedAt, progress} = domain.syncRequestSchema.parse(body);
-    const synced = booking && {booking: {...booking, startedAt, lastStopOpenedAt}, progress};
-    return createResponse(domain.syncResponseSchema, synced);
+/** Stores what it is sent, because the app replaces its synced progress with the response. */
+function createSyncResponse({bookings, progressByBookingId}: Fixtures, {body}: RouteRequest): JsonResponse {
+    const request = domain.syncRequestSchema.parse(body);
+    const booking = findById(bookings, request.bookingId);
+    const progress = (progressByBookingId[request.bookingId] ??= []);
+    progress.push(...request.progress.filter(row => !progress.some(({stopId}) => stopId === row.stopId)));
+    if (booking) {
+        booking.startedAt ??= request.startedAt;
+        booking.lastStopOpenedAt ??= request.lastStopOpenedAt;
+    }
+    return createResponse(domain.syncResponseSchema, booking && {booking, progress});
 }
 
 function createReviewResponse({bookings}: Fixtures, {body}: RouteRequest): JsonResponse {
@@ -76,7 +82,7 @@ function createReviewResponse({bookings}: Fixtures, {body}: RouteRequest): JsonR
     return createResponse(domain.ownReviewSchema, review, 201);
 }
 
-/** A read returns fixtures. A write echoes its request and stores nothing. */
+/** A read returns fixtures. Only `POST /progress/sync` changes them. */
 export const ROUTES: Partial<Record<string, RouteHandler>> = {
     'GET /tours': ({tours}) => createResponse(domain.tourListSchema, tours),
     'GET /tours/:id': ({tours}, {id}) => createResponse(domain.tourDetailSchema, findById(tours, id)),

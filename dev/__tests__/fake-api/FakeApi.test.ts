@@ -38,6 +38,15 @@ describe('fixtures', () => {
         );
     });
 
+    it('keep a synced start for the next sync', async () => {
+        const bookingId = api.fixtures.bookings[0].id;
+        await sendRequest('POST /progress/sync', {bookingId, startedAt: '2027-06-14T08:31:00.000Z', progress: []});
+
+        const response = await sendRequest('POST /progress/sync', {bookingId, progress: []});
+
+        expect((await response.json()).booking.startedAt).toBe('2027-06-14T08:31:00.000Z');
+    });
+
     it('can be replaced', async () => {
         api.setFixtures({tours: []});
 

@@ -70,7 +70,7 @@ function StopControls({phone, content}: {phone: PreviewPhone; content: TourConte
                 ))}
             </ol>
             <div className="row">
-                <p>Stickers are read during a scan.</p>
+                <p>Start a scan in the app first.</p>
                 <button disabled={!isScanning} onClick={() => tapSticker('unknown')}>
                     Tap unknown
                 </button>
