@@ -1,4 +1,4 @@
-import {setTimeout} from 'node:timers';
+import {setTimeout as waitForTimeout} from 'node:timers/promises';
 import Stripe from 'stripe';
 import {createStripeId} from './StripeAccount';
 
@@ -29,7 +29,7 @@ export class WebhookSender {
     private heldEvents: FakeEvent[] = [];
     private deliveryCount = 0;
 
-    /** Resolves after the first attempt. */
+    /** Resolves when the event is held or acknowledged. */
     async publishEvent(event: FakeEvent): Promise<void> {
         if (this.isHolding) {
             this.heldEvents.push(event);
@@ -37,7 +37,8 @@ export class WebhookSender {
         }
         const statusCode = await this.deliverEvent(event).catch(() => null);
         if (statusCode === null || statusCode >= 300) {
-            setTimeout(() => this.publishEvent(event), RETRY_DELAY_MS).unref();
+            await waitForTimeout(RETRY_DELAY_MS, undefined, {ref: false});
+            await this.publishEvent(event);
         }
     }
 

@@ -93,6 +93,16 @@ describe('POST /webhooks/stripe', () => {
         expect(await server.listEmails(customer.user.email)).toHaveLength(1);
     });
 
+    it("confirms the booking on Stripe's own retry of a failed event", async () => {
+        const event = attemptPayment();
+        jest.spyOn(server.services.outbox, 'enqueueCustomerEmail').mockRejectedValueOnce(new Error('Connection lost'));
+        server.stripeFake.webhooks.isHolding = false;
+
+        await server.stripeFake.webhooks.publishEvent(event);
+
+        expect(await readStatus()).toBe('confirmed');
+    });
+
     it('returns 400 and confirms nothing for a wrong signature', async () => {
         const statusCode = await deliverEvent(attemptPayment(), 'whsec_wrong');
 
