@@ -1,3 +1,4 @@
+export * from './allergenNames';
 export * from './rules/allergens';
 export * from './rules/availability';
 export * from './rules/bookingList';

@@ -1,6 +1,5 @@
-import type {Allergen, Locale} from '@miette/domain';
+import {ALLERGEN_NAMES, type Allergen, type Locale} from '@miette/domain';
 import type {BookingRecord, StopRecord, TourRecord} from '../../entities';
-import {ALLERGEN_NAMES} from './allergenNames';
 import {formatAmount, formatLongDate} from './formatting';
 import type {EmailContent, EmailDetail} from './renderEmail';
 
@@ -91,7 +90,7 @@ export function createConfirmationEmail(locale: Locale, bookedTour: BookedTour, 
 
 export function createAllergenEmail(locale: Locale, bookedTour: BookedTour, addedAllergens: Allergen[]): EmailContent {
     const {bookingReference} = bookedTour.booking;
-    const names = addedAllergens.map(allergen => ALLERGEN_NAMES[allergen][locale]).join(', ');
+    const names = addedAllergens.map(allergen => ALLERGEN_NAMES[locale][allergen].toLowerCase()).join(', ');
     const translations = {
         en: {
             subject: `Allergen update for your Miette booking ${bookingReference}`,
