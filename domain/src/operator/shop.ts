@@ -20,8 +20,9 @@ export type Shop = z.infer<typeof shopSchema>;
 export const shopClosureSchema = attendanceSchema.extend({date: dateSchema});
 export type ShopClosure = z.infer<typeof shopClosureSchema>;
 
-const statementLineSchema = z.object({
-    id: z.string(),
+/** Item of `GET /operator/shops/:id/statements/:month/lines`. */
+export const statementLineSchema = z.object({
+    id: idSchema,
     redeemedAt: timestampSchema,
     bookingId: idSchema,
     bookingReference: z.string(),
@@ -32,11 +33,10 @@ const statementLineSchema = z.object({
 });
 export type StatementLine = z.infer<typeof statementLineSchema>;
 
-/** Response of `GET /operator/shops/:id/statements/:month`: the redemptions that reached the server in `month`. */
+/** Response of `GET /operator/shops/:id/statements/:month`: totals of the redemptions received in `month`. */
 export const statementSchema = z.object({
     shopName: z.string(),
     month: monthSchema,
-    lines: z.array(statementLineSchema),
     portionCount: z.int(),
     totalCents: z.int(),
 });

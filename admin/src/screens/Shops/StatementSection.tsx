@@ -2,7 +2,7 @@ import {getMonth, statementSchema, type Statement, type StatementLine} from '@mi
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import {Stack} from '@mui/material';
 import {useState, type ReactElement} from 'react';
-import {DataTable, ListContextProvider, useList} from 'react-admin';
+import {DataTable, ListBase} from 'react-admin';
 import {sendOperatorRequest} from '../../api/apiClient';
 import {ActionButton, RecordLink} from '../../components/buttons';
 import {LabelledValue} from '../../components/LabelledValue';
@@ -25,9 +25,8 @@ async function downloadFile(path: string, fileName: string): Promise<void> {
     URL.revokeObjectURL(link.href);
 }
 
-function StatementView({statement, path}: {statement: Statement; path: string}): ReactElement {
+function StatementView({statement, resource}: {statement: Statement; resource: string}): ReactElement {
     const {translate, locale, formatPrice, formatTimestamp} = useI18n();
-    const list = useList({data: statement.lines, perPage: ROWS_PER_PAGE});
     const fileName = `Miette ${statement.month} ${statement.shopName}.csv`;
     return (
         <>
@@ -42,12 +41,12 @@ function StatementView({statement, path}: {statement: Statement; path: string}):
                     variant="outlined"
                     startIcon={<DownloadIcon />}
                     sx={{ml: 'auto'}}
-                    sendRequest={() => downloadFile(`${path}/csv?locale=${locale}`, fileName)}
+                    sendRequest={() => downloadFile(`/${resource}/csv?locale=${locale}`, fileName)}
                     successKey="shops.statement.downloaded">
                     {translate('shops.statement.download')}
                 </ActionButton>
             </Stack>
-            <ListContextProvider value={list}>
+            <ListBase resource={`${resource}/lines`} perPage={ROWS_PER_PAGE} disableSyncWithLocation storeKey={false}>
                 <ListContent
                     emptyTitle={translate('shops.statement.emptyTitle')}
                     emptyHint={translate('shops.statement.emptyHint')}>
@@ -75,7 +74,7 @@ function StatementView({statement, path}: {statement: Statement; path: string}):
                         />
                     </ListTable>
                 </ListContent>
-            </ListContextProvider>
+            </ListBase>
         </>
     );
 }
@@ -83,13 +82,15 @@ function StatementView({statement, path}: {statement: Statement; path: string}):
 export function StatementSection({shopId}: {shopId: string}): ReactElement {
     const {translate} = useI18n();
     const [month, setMonth] = useState(() => getMonth(getToday()));
-    const path = `/shops/${shopId}/statements/${month}`;
-    const query = useOperatorQuery(statementSchema, path);
+    const resource = `shops/${shopId}/statements/${month}`;
+    const query = useOperatorQuery(statementSchema, `/${resource}`);
     return (
         <Section
             title={translate('shops.statement.title')}
             actions={<MonthSelector month={month} onChange={setMonth} />}>
-            <QueryView query={query}>{statement => <StatementView statement={statement} path={path} />}</QueryView>
+            <QueryView query={query}>
+                {statement => <StatementView key={resource} statement={statement} resource={resource} />}
+            </QueryView>
         </Section>
     );
 }

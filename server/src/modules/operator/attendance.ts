@@ -12,11 +12,17 @@ export interface TourAttendance extends Attendance {
     tourId: string;
 }
 
-/** Returns one row for each date and tour that has bookings. Reads only the `bookings_date` index. */
+interface AttendanceFilter {
+    dates: string[];
+    /** Defaults to every tour. */
+    tourIds?: string[];
+    statuses?: BookingStatus[];
+}
+
+/** Returns one row for each date and tour that has bookings. Reads only the `bookings_attendance` index. */
 export async function listAttendance(
     manager: EntityManager,
-    dates: string[],
-    statuses = ATTENDING_STATUSES,
+    {dates, tourIds, statuses = ATTENDING_STATUSES}: AttendanceFilter,
 ): Promise<TourAttendance[]> {
     const rows = await manager
         .createQueryBuilder(BookingEntity, 'booking')
@@ -24,7 +30,7 @@ export async function listAttendance(
         .addSelect('booking.tourId', 'tourId')
         .addSelect('COUNT(*)', 'bookingCount')
         .addSelect('SUM(booking.partySize)', 'headcount')
-        .where({date: In(dates), status: In(statuses)})
+        .where({date: In(dates), status: In(statuses), ...(tourIds && {tourId: In(tourIds)})})
         .groupBy('booking.date')
         .addGroupBy('booking.tourId')
         .getRawMany<Record<keyof TourAttendance, string>>();

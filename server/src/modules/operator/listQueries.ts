@@ -1,6 +1,7 @@
 import type {ListPage, ListQuery} from '@miette/domain/operator';
 import {keyBy, uniq} from 'es-toolkit';
-import type {FindManyOptions, ObjectLiteral, Repository} from 'typeorm';
+import {In, type EntityManager, type FindManyOptions, type ObjectLiteral, type Repository} from 'typeorm';
+import {BookingEntity} from '../../entities';
 
 /** Reads one row past the page instead of counting. `options.order` must follow an index of a large table. */
 export async function findListPage<Row extends ObjectLiteral>(
@@ -23,4 +24,16 @@ export async function loadRowsById<Row extends {id: string}>(
 ): Promise<Record<string, Row>> {
     const rows = await repository.createQueryBuilder().whereInIds(uniq(ids)).getMany();
     return keyBy(rows, row => row.id);
+}
+
+export async function addBookingReferences<Row extends {bookingId: string}>(
+    manager: EntityManager,
+    rows: Row[],
+): Promise<(Row & {bookingReference: string})[]> {
+    const bookings = await manager.find(BookingEntity, {
+        select: {id: true, bookingReference: true},
+        where: {id: In(rows.map(row => row.bookingId))},
+    });
+    const bookingsById = keyBy(bookings, booking => booking.id);
+    return rows.map(row => ({...row, bookingReference: bookingsById[row.bookingId].bookingReference}));
 }

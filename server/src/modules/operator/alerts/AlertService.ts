@@ -2,8 +2,8 @@ import type {Anomaly, FailedEmail, FailedRefund, ListPage, ListQuery} from '@mie
 import type {DataSource} from 'typeorm';
 import {requireRecord} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
-import {BookingEntity, OutboxEmailEntity, RedemptionEntity, RefundEntity, StopEntity} from '../../../entities';
-import {findListPage, loadRowsById, mapListPage} from '../listQueries';
+import {OutboxEmailEntity, RedemptionEntity, RefundEntity, StopEntity} from '../../../entities';
+import {addBookingReferences, findListPage, loadRowsById, mapListPage} from '../listQueries';
 import {serializeCreatedAt} from '../timestamps';
 
 const UNRESOLVED = {where: {needsReview: true}, order: {id: 'DESC'}} as const;
@@ -19,7 +19,8 @@ export class AlertService {
         const page = await findListPage(this.dataSource.getRepository(RedemptionEntity), query, UNRESOLVED);
         const stopIds = page.items.map(redemption => redemption.stopId);
         const stops = await loadRowsById(this.dataSource.getRepository(StopEntity), stopIds);
-        return mapListPage(await this.addBookingReferences(page), redemption => ({
+        const items = await addBookingReferences(this.dataSource.manager, page.items);
+        return mapListPage({...page, items}, redemption => ({
             ...redemption,
             stopName: stops[redemption.stopId].name,
             redeemedAt: redemption.redeemedAt.toISOString(),
@@ -29,7 +30,8 @@ export class AlertService {
 
     async listFailedRefunds(query: ListQuery): Promise<ListPage<FailedRefund>> {
         const page = await findListPage(this.dataSource.getRepository(RefundEntity), query, UNRESOLVED);
-        return mapListPage(await this.addBookingReferences(page), serializeCreatedAt);
+        const items = await addBookingReferences(this.dataSource.manager, page.items);
+        return mapListPage({...page, items}, serializeCreatedAt);
     }
 
     async listFailedEmails(query: ListQuery): Promise<ListPage<FailedEmail>> {
@@ -58,13 +60,5 @@ export class AlertService {
             {id, status: 'failed'},
             {status: 'pending', attemptCount: 0, nextAttemptAt: this.clock.getNow()},
         );
-    }
-
-    private async addBookingReferences<Row extends {bookingId: string}>(
-        page: ListPage<Row>,
-    ): Promise<ListPage<Row & {bookingReference: string}>> {
-        const bookingIds = page.items.map(row => row.bookingId);
-        const bookings = await loadRowsById(this.dataSource.getRepository(BookingEntity), bookingIds);
-        return mapListPage(page, row => ({...row, bookingReference: bookings[row.bookingId].bookingReference}));
     }
 }

@@ -35,8 +35,8 @@ export class BookingFinder {
             ...(shopId && {tourId: In(await listShopTourIds(this.dataSource.manager, shopId))}),
             ...(tourId && {tourId}),
         };
-        // Ids increase with time. With a filter, sorting by `id` alone would tempt MySQL to scan the primary key.
-        const order = search || date ? ({createdAt: 'DESC', id: 'DESC'} as const) : ({id: 'DESC'} as const);
+        // Ids increase with time. No index gives a search that order, and MySQL might scan the primary key for it.
+        const order = search ? ({createdAt: 'DESC', id: 'DESC'} as const) : ({id: 'DESC'} as const);
         const page = await findListPage(this.dataSource.getRepository(BookingEntity), query, {where, order});
         return {...page, items: await this.loadSummaries(page.items)};
     }

@@ -37,7 +37,7 @@ export class CalendarService {
         const shopIds = foodStops.flatMap(stop => stop.shopId ?? []);
         const shops = await loadRowsById(manager.getRepository(ShopEntity), shopIds);
         const closedDays = await manager.findBy(AvailabilityEntity, {tourId, date: In(dates), bookable: false});
-        const attendance = await listAttendance(manager, dates);
+        const attendance = await listAttendance(manager, {dates, tourIds: [tourId]});
 
         return dates.map(date => {
             const isOpen = !closedDays.some(day => day.date === date);
@@ -48,7 +48,7 @@ export class CalendarService {
                 isBookable: isOpen && tour.status === 'published' && isDateBookable(tour, foodStops, date, now),
                 isPast: date < getLocalDate(now, tour.timezone),
                 closedShopNames: uniq(closedStops.flatMap(stop => (stop.shopId ? shops[stop.shopId].name : []))),
-                ...sumAttendance(attendance.filter(row => row.date === date && row.tourId === tourId)),
+                ...sumAttendance(attendance.filter(row => row.date === date)),
             };
         });
     }
@@ -68,7 +68,7 @@ export class CalendarService {
         });
         const dates = closures.map(closure => closure.date);
         const tourIds = await listShopTourIds(manager, shopId);
-        const attendance = (await listAttendance(manager, dates)).filter(row => tourIds.includes(row.tourId));
+        const attendance = await listAttendance(manager, {dates, tourIds});
         return dates.map(date => ({date, ...sumAttendance(attendance.filter(row => row.date === date))}));
     }
 

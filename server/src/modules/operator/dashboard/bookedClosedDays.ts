@@ -17,6 +17,10 @@ export async function listBookedClosedDays(manager: EntityManager, fromDate: str
             stops.filter(stop => stop.shopId === shopId).map(({tourId}) => ({tourId, date})),
         ),
     ];
-    const attendance = await listAttendance(manager, uniq(closedDays.map(day => day.date)), ['confirmed']);
+    const attendance = await listAttendance(manager, {
+        dates: uniq(closedDays.map(day => day.date)),
+        tourIds: uniq(closedDays.map(day => day.tourId)),
+        statuses: ['confirmed'],
+    });
     return attendance.filter(({tourId, date}) => closedDays.some(day => day.tourId === tourId && day.date === date));
 }

@@ -37,7 +37,7 @@ export async function loadDashboard(manager: EntityManager, now: Date): Promise<
         startDate: addDays(today, -CHART_RADIUS_DAYS),
         endDate: addDays(today, CHART_RADIUS_DAYS),
     });
-    const attendance = await listAttendance(manager, dates);
+    const attendance = await listAttendance(manager, {dates});
     const todayAttendance = attendance.filter(row => row.date === today);
     const closedDays = await listBookedClosedDays(manager, today);
     const tourIds = [...todayAttendance, ...closedDays].map(row => row.tourId);

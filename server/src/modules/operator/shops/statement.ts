@@ -1,10 +1,15 @@
 import {getLocalDate, getLocalTime, type Locale} from '@miette/domain';
-import {OPERATOR_TIMEZONE, type Statement} from '@miette/domain/operator';
+import {
+    OPERATOR_TIMEZONE,
+    type ListPage,
+    type ListQuery,
+    type Statement,
+    type StatementLine,
+} from '@miette/domain/operator';
 import {stringify} from 'csv-stringify/sync';
-import {sumBy} from 'es-toolkit';
-import type {EntityManager} from 'typeorm';
-import {BookingEntity, RedemptionEntity} from '../../../entities';
-import {loadRowsById} from '../listQueries';
+import type {EntityManager, FindManyOptions} from 'typeorm';
+import {RedemptionEntity, type RedemptionRecord} from '../../../entities';
+import {addBookingReferences, findListPage} from '../listQueries';
 import {getShop} from './shopQueries';
 
 /** A French spreadsheet expects a decimal comma, and therefore semicolons between cells. */
@@ -19,30 +24,57 @@ const CSV_FORMATS = {
     },
 };
 
-export async function loadStatement(manager: EntityManager, shopId: string, month: string): Promise<Statement> {
-    const shop = await getShop(manager, shopId);
-    const redemptions = await manager.find(RedemptionEntity, {
+/** The columns of the `redemptions_statement` index, in its order. */
+function createLineOptions(shopId: string, month: string): FindManyOptions<RedemptionRecord> {
+    return {
+        select: {id: true, redeemedAt: true, bookingId: true, portionCount: true, ratePerPortionCents: true},
         where: {shopId, statementMonth: month},
         order: {redeemedAt: 'ASC', id: 'ASC'},
-    });
-    const bookingIds = redemptions.map(redemption => redemption.bookingId);
-    const bookings = await loadRowsById(manager.getRepository(BookingEntity), bookingIds);
-    const lines = redemptions.map(redemption => ({
-        ...redemption,
-        redeemedAt: redemption.redeemedAt.toISOString(),
-        bookingReference: bookings[redemption.bookingId].bookingReference,
-        amountCents: redemption.portionCount * redemption.ratePerPortionCents,
-    }));
-    return {
-        shopName: shop.name,
-        month,
-        lines,
-        portionCount: sumBy(lines, line => line.portionCount),
-        totalCents: sumBy(lines, line => line.amountCents),
     };
 }
 
-export function formatStatementCsv({shopName, lines, portionCount, totalCents}: Statement, locale: Locale): string {
+async function loadLines(manager: EntityManager, redemptions: RedemptionRecord[]): Promise<StatementLine[]> {
+    return (await addBookingReferences(manager, redemptions)).map(redemption => ({
+        ...redemption,
+        redeemedAt: redemption.redeemedAt.toISOString(),
+        amountCents: redemption.portionCount * redemption.ratePerPortionCents,
+    }));
+}
+
+export async function loadStatement(manager: EntityManager, shopId: string, month: string): Promise<Statement> {
+    const shop = await getShop(manager, shopId);
+    const [totals] = await manager
+        .createQueryBuilder(RedemptionEntity, 'redemption')
+        .select('COALESCE(SUM(redemption.portionCount), 0)', 'portionCount')
+        .addSelect('COALESCE(SUM(redemption.portionCount * redemption.ratePerPortionCents), 0)', 'totalCents')
+        .where({shopId, statementMonth: month})
+        .getRawMany<{portionCount: string; totalCents: string}>();
+    return {
+        shopName: shop.name,
+        month,
+        portionCount: Number(totals.portionCount),
+        totalCents: Number(totals.totalCents),
+    };
+}
+
+export async function listStatementLines(
+    manager: EntityManager,
+    shopId: string,
+    month: string,
+    query: ListQuery,
+): Promise<ListPage<StatementLine>> {
+    const page = await findListPage(manager.getRepository(RedemptionEntity), query, createLineOptions(shopId, month));
+    return {...page, items: await loadLines(manager, page.items)};
+}
+
+export async function createStatementCsv(
+    manager: EntityManager,
+    shopId: string,
+    month: string,
+    locale: Locale,
+): Promise<string> {
+    const {shopName, portionCount, totalCents} = await loadStatement(manager, shopId, month);
+    const lines = await loadLines(manager, await manager.find(RedemptionEntity, createLineOptions(shopId, month)));
     const euroFormat = new Intl.NumberFormat(locale, {minimumFractionDigits: 2, useGrouping: false});
     const rows = lines.map(line => [
         shopName,
