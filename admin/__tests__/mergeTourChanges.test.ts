@@ -2,9 +2,16 @@ import {mergeTourChanges} from '../src/screens/Tours/mergeTourChanges';
 import {createEmptyStop, createEmptyTour} from '../src/screens/Tours/tourFormValues';
 
 const createStop = (id, changes = {}) => ({...createEmptyStop(), id, address: `Address ${id}`, ...changes});
+const createTiers = (...pricesCents) =>
+    pricesCents.map((pricePerPersonCents, index) => ({minParty: index + 1, pricePerPersonCents, currency: 'EUR'}));
 
 const [STOP_A, STOP_B, STOP_C] = ['a', 'b', 'c'].map(id => createStop(id));
-const BASE = {...createEmptyTour(), title: {en: 'Marais', fr: 'Marais'}, stops: [STOP_A, STOP_B, STOP_C]};
+const BASE = {
+    ...createEmptyTour(),
+    title: {en: 'Marais', fr: 'Marais'},
+    priceTiers: createTiers(4000, 3500),
+    stops: [STOP_A, STOP_B, STOP_C],
+};
 
 function mergeChanges(localChanges, remoteChanges) {
     return mergeTourChanges({base: BASE, local: {...BASE, ...localChanges}, remote: {...BASE, ...remoteChanges}});
@@ -28,6 +35,18 @@ describe('mergeTourChanges', () => {
 
     it('reports no conflict when both made the same change', () => {
         expect(mergeChanges({durationMin: 90}, {durationMin: 90}).conflicts).toEqual([]);
+    });
+
+    it('combines changes to different price tiers', () => {
+        const {values} = mergeChanges({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4000, 3300)});
+
+        expect(values.priceTiers).toEqual(createTiers(4200, 3300));
+    });
+
+    it('reports a price tier that both changed as a whole', () => {
+        const {conflicts} = mergeChanges({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4500, 3500)});
+
+        expect(conflicts).toEqual([{stopId: null, path: 'priceTiers.0', remoteValue: createTiers(4500)[0]}]);
     });
 
     it('names the stop of a conflicting field', () => {

@@ -53,7 +53,7 @@ export function RecordLink({path, children}: {path: string; children: ReactNode}
             to={path}
             underline="hover"
             onClick={event => event.stopPropagation()}
-            sx={{fontWeight: 600}}>
+            sx={{fontWeight: 600, overflowWrap: 'break-word'}}>
             {children}
         </Link>
     );

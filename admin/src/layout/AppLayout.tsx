@@ -6,7 +6,7 @@ import {SideMenu} from './SideMenu';
 
 export function AppLayout({children}: PropsWithChildren): ReactElement {
     return (
-        <Stack direction={{md: 'row'}} sx={{minHeight: '100vh'}}>
+        <Stack direction={{lg: 'row'}} sx={{minHeight: '100vh'}}>
             <CssBaseline />
             <Box sx={{bgcolor: 'primary.main', color: 'primary.contrastText'}}>
                 <SideMenu />

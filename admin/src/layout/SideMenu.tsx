@@ -37,11 +37,11 @@ export function SideMenu(): ReactElement {
     return (
         <Stack
             spacing={2}
-            sx={{position: {md: 'sticky'}, top: 0, height: {md: '100vh'}, width: {md: 232}, p: 2, overflowY: 'auto'}}>
+            sx={{position: {lg: 'sticky'}, top: 0, height: {lg: '100vh'}, width: {lg: 232}, p: 2, overflowY: 'auto'}}>
             <Logo size={44} />
             <Stack
                 component="nav"
-                direction={{xs: 'row', md: 'column'}}
+                direction={{xs: 'row', lg: 'column'}}
                 spacing={0.5}
                 sx={{overflowX: 'auto', flexShrink: 0}}>
                 {MENU_ITEMS.map(({path, labelKey, Icon}) => (
@@ -62,8 +62,8 @@ export function SideMenu(): ReactElement {
                 ))}
             </Stack>
             <Stack
-                direction={{xs: 'row', md: 'column'}}
-                sx={{mt: 'auto', alignItems: {xs: 'center', md: 'flex-start'}}}>
+                direction={{xs: 'row', lg: 'column'}}
+                sx={{mt: 'auto', alignItems: {xs: 'center', lg: 'flex-start'}}}>
                 <Typography variant="body2" noWrap title={email} sx={{p: 1, maxWidth: '100%'}}>
                     {email}
                 </Typography>

@@ -41,6 +41,8 @@ export const tours = {
         photoIds: 'Photos',
         audioIds: 'Audio',
         transcript: 'Transcript',
+        contains: 'Contains',
+        mayContain: 'May contain',
     },
     listItems: {
         stops: 'Stop %{number}',
@@ -112,6 +114,7 @@ export const tours = {
         title: 'Map of the tour',
         zoomIn: 'Zoom in',
         zoomOut: 'Zoom out',
+        noRoute: 'Import the route first, and the map will open on it.',
         unavailable:
             'There is no street map for %{city} yet. You can still place pins along the route, or type their latitude and longitude.',
     },
@@ -122,7 +125,7 @@ export const tours = {
         remove: 'Remove these hours',
         copyToWeek: 'Copy to every day',
     },
-    allergenLists: {contains: 'Contains', mayContain: 'May contain', none: 'This tasting has none of the 14 allergens'},
+    noAllergens: 'This tasting has none of the 14 allergens',
     quiz: {
         prompt: 'Question',
         addQuestion: 'Add a question',

@@ -41,6 +41,8 @@ export const tours = {
         photoIds: 'Photos',
         audioIds: 'Audio',
         transcript: 'Transcription',
+        contains: 'Contient',
+        mayContain: 'Peut contenir',
     },
     listItems: {
         stops: 'Étape %{number}',
@@ -117,6 +119,7 @@ export const tours = {
         title: 'Carte de la balade',
         zoomIn: 'Zoomer',
         zoomOut: 'Dézoomer',
+        noRoute: 'Importez d’abord l’itinéraire : la carte s’ouvrira dessus.',
         unavailable:
             'Il n’y a pas encore de plan pour %{city}. Vous pouvez poser les repères le long de l’itinéraire ou saisir leur latitude et leur longitude.',
     },
@@ -127,11 +130,7 @@ export const tours = {
         remove: 'Retirer cette plage horaire',
         copyToWeek: 'Copier sur tous les jours',
     },
-    allergenLists: {
-        contains: 'Contient',
-        mayContain: 'Peut contenir',
-        none: 'Cette dégustation ne contient aucun des 14 allergènes',
-    },
+    noAllergens: 'Cette dégustation ne contient aucun des 14 allergènes',
     quiz: {
         prompt: 'Question',
         addQuestion: 'Ajouter une question',

@@ -22,7 +22,7 @@ import {useI18n} from '../../hooks/useI18n';
 import {useAllItems, useOperatorQuery} from '../../hooks/useOperatorQuery';
 import {getToday} from '../../utils/today';
 import {DayBookings} from '../Bookings/DayBookings';
-import {getDayState} from './dayState';
+import {getDayState, isDayClosed} from './dayState';
 import {MonthGrid} from './MonthGrid';
 
 function DaySection({tourId, day}: {tourId: string; day: CalendarDay}): ReactElement {
@@ -41,7 +41,7 @@ function DaySection({tourId, day}: {tourId: string; day: CalendarDay}): ReactEle
                     {translate(day.isOpen ? 'calendar.closeDay' : 'calendar.openDay')}
                 </ActionButton>
             )}
-            <DayBookings filter={{tourId, date: day.date}} isClosed={state === 'closed' || state === 'shopClosed'} />
+            <DayBookings filter={{tourId, date: day.date}} isClosed={isDayClosed(state)} />
         </Section>
     );
 }

@@ -7,7 +7,7 @@ import {TONE_STYLES} from '../../components/StatusChip';
 import {useI18n} from '../../hooks/useI18n';
 import {colors} from '../../styles/theme';
 import {WEEKDAYS_FROM_MONDAY} from '../../utils/weekdays';
-import {getDayState, type DayState} from './dayState';
+import {getDayState, isDayClosed, type DayState} from './dayState';
 
 const DAY_STYLES: Record<DayState, {bgcolor: string; color: string}> = {
     open: TONE_STYLES.positive,
@@ -41,17 +41,20 @@ function DayCell({
                 flexDirection: 'column',
                 alignItems: 'flex-start',
                 justifyContent: 'flex-start',
-                minHeight: 92,
-                p: 1,
+                minHeight: {xs: 56, sm: 92},
+                p: {xs: 0.25, sm: 1},
                 borderRadius: 1,
                 textAlign: 'left',
                 boxShadow: isSelected ? `inset 0 0 0 2px ${colors.text}` : 'none',
             }}>
-            <Typography variant="h3" component="span">
+            <Typography
+                variant="h3"
+                component="span"
+                sx={{textDecoration: isDayClosed(state) ? 'line-through' : 'none'}}>
                 {formatDate(day.date, {day: 'numeric'})}
             </Typography>
             {state !== 'past' && (
-                <Typography variant="caption" sx={{lineHeight: 1.2}}>
+                <Typography variant="caption" sx={{display: {xs: 'none', sm: 'block'}, lineHeight: 1.2}}>
                     {stateLabel}
                 </Typography>
             )}

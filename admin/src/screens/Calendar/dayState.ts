@@ -14,3 +14,7 @@ export function getDayState(day: CalendarDay): DayState {
     }
     return day.isBookable ? 'open' : 'notOnSale';
 }
+
+export function isDayClosed(state: DayState): boolean {
+    return state === 'closed' || state === 'shopClosed';
+}

@@ -5,6 +5,7 @@ import {useI18n} from '../../hooks/useI18n';
 import {colors} from '../../styles/theme';
 
 const LABEL_STYLE = {fill: colors.secondaryText, fontSize: 13};
+const TOOLTIP_STYLE = {borderRadius: 8, borderColor: colors.border};
 
 export function BookingsChart({bookingsPerDay, today}: Pick<Dashboard, 'bookingsPerDay' | 'today'>): ReactElement {
     const {translate, formatDate} = useI18n();
@@ -21,7 +22,7 @@ export function BookingsChart({bookingsPerDay, today}: Pick<Dashboard, 'bookings
             <YAxis allowDecimals={false} width={40} tick={LABEL_STYLE} axisLine={false} tickLine={false} />
             <Tooltip
                 cursor={{fill: colors.background}}
-                contentStyle={{borderRadius: 8, borderColor: colors.border}}
+                contentStyle={TOOLTIP_STYLE}
                 separator=" "
                 labelFormatter={date => formatDate(String(date))}
             />

@@ -39,7 +39,7 @@ function TourDayRow({day, label}: {day: TourDay; label: string}): ReactElement {
     const {formatAttendance} = useI18n();
     return (
         <LinkRow path={`/calendar?tourId=${day.tourId}&date=${day.date}`} label={label}>
-            <Typography variant="body2" color="textSecondary" sx={{flexShrink: 0}}>
+            <Typography variant="body2" color="textSecondary" sx={{flexShrink: 0, maxWidth: {xs: 112, sm: 'none'}}}>
                 {formatAttendance(day)}
             </Typography>
         </LinkRow>

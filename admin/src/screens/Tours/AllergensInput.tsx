@@ -30,12 +30,8 @@ export function AllergensInput({source}: {source: string}): ReactElement {
     return (
         <Stack spacing={2}>
             {LIST_NAMES.map(listName => (
-                <Stack
-                    key={listName}
-                    role="group"
-                    aria-label={translate(`tours.allergenLists.${listName}`)}
-                    spacing={1}>
-                    <Typography variant="h3">{translate(`tours.allergenLists.${listName}`)}</Typography>
+                <Stack key={listName} role="group" aria-label={translate(`tours.fields.${listName}`)} spacing={1}>
+                    <Typography variant="h3">{translate(`tours.fields.${listName}`)}</Typography>
                     <Stack direction="row" spacing={1} sx={{flexWrap: 'wrap'}}>
                         {ALLERGENS.map(allergen => {
                             const isSelected = lists[listName].includes(allergen);
@@ -55,7 +51,7 @@ export function AllergensInput({source}: {source: string}): ReactElement {
                 </Stack>
             ))}
             <FormControlLabel
-                label={translate('tours.allergenLists.none')}
+                label={translate('tours.noAllergens')}
                 disabled={declaration !== null && declaration !== 'none'}
                 control={
                     <Checkbox

@@ -1,33 +1,12 @@
-import {idSchema, priceTierSchema} from '@miette/domain';
 import {Button, Card, Dialog, DialogContent, DialogTitle, Stack, Typography} from '@mui/material';
 import type {ReactElement} from 'react';
-import {useFormContext} from 'react-hook-form';
+import {set, useFormContext} from 'react-hook-form';
 import {Columns} from '../../components/Columns';
-import {useI18n, type I18n} from '../../hooks/useI18n';
+import {useI18n} from '../../hooks/useI18n';
+import {describeFieldValue} from './describeFieldValue';
 import type {FieldConflict} from './mergeTourChanges';
 import type {StopFormValues} from './tourFormValues';
 import {describeField} from './tourProblems';
-
-function describeValue(value: unknown, {translate, formatPrice}: I18n): string {
-    if (value === null || value === '') {
-        return translate('tours.conflict.emptyValue');
-    }
-    if (typeof value !== 'object' && !idSchema.safeParse(value).success) {
-        return String(value);
-    }
-    const priceTiers = priceTierSchema.array().min(1).safeParse(value).data;
-    if (!priceTiers) {
-        return translate('tours.conflict.nonTextValue');
-    }
-    return priceTiers
-        .map(tier =>
-            translate('tours.conflict.priceTier', {
-                smart_count: tier.minParty,
-                price: formatPrice(tier.pricePerPersonCents),
-            }),
-        )
-        .join('\n');
-}
 
 interface VersionCardProps {
     value: unknown;
@@ -38,8 +17,10 @@ interface VersionCardProps {
 function VersionCard({value, buttonLabel, onChoose}: VersionCardProps): ReactElement {
     const i18n = useI18n();
     return (
-        <Card sx={{p: 2}}>
-            <Typography sx={{mb: 1.5, whiteSpace: 'pre-wrap'}}>{describeValue(value, i18n)}</Typography>
+        <Card sx={{p: 2, display: 'grid', alignContent: 'space-between', justifyItems: 'start'}}>
+            <Typography sx={{mb: 1.5, whiteSpace: 'pre-wrap'}}>
+                {describeFieldValue(value, i18n) || i18n.translate('tours.conflict.emptyValue')}
+            </Typography>
             <Button variant="outlined" onClick={onChoose}>
                 {buttonLabel}
             </Button>
@@ -49,19 +30,22 @@ function VersionCard({value, buttonLabel, onChoose}: VersionCardProps): ReactEle
 
 function ConflictChoice({conflict, onResolve}: {conflict: FieldConflict; onResolve: () => void}): ReactElement {
     const i18n = useI18n();
-    const {getValues, setValue} = useFormContext();
+    const {getValues, reset} = useFormContext();
     const stopIndex = getValues('stops').findIndex((stop: StopFormValues) => stop.id === conflict.stopId);
     const path = conflict.stopId === null ? conflict.path : `stops.${stopIndex}.${conflict.path}`;
 
     function acceptRemoteValue(): void {
-        setValue(path, conflict.remoteValue, {shouldDirty: true});
+        const values = structuredClone(getValues());
+        set(values, path, conflict.remoteValue);
+        // Unlike `setValue`, `reset` also updates the field arrays inside the value.
+        reset(values, {keepDefaultValues: true, keepErrors: true});
         onResolve();
     }
 
     return (
         <Stack spacing={1}>
             <Typography variant="h3">{describeField(path, i18n)}</Typography>
-            <Columns>
+            <Columns alignItems="stretch">
                 <VersionCard
                     value={getValues(path)}
                     buttonLabel={i18n.translate('tours.conflict.keepLocal')}

@@ -30,7 +30,7 @@ export function RouteTab({onSelectStop}: {onSelectStop: (stopIndex: number) => v
             </Stack>
             <FieldError name="polyline" />
             {/* The key fits the camera to each imported route. */}
-            <TourMap key={distanceM} height={460} onSelectStop={onSelectStop} />
+            {distanceM > 0 && <TourMap key={distanceM} height={440} onSelectStop={onSelectStop} />}
         </Section>
     );
 }

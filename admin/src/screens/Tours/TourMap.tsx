@@ -27,6 +27,7 @@ addProtocol('pmtiles', new Protocol().tile);
 const positionSchema = z.object({lat: latitudeSchema, lng: longitudeSchema});
 
 const BLANK_STYLE: StyleSpecification = {version: 8, sources: {}, layers: []};
+const EDITED_PIN_STYLE = {zIndex: 1, cursor: 'grab'};
 
 /** Without a route or a pin, the map opens on its style's own centre. */
 function getInitialViewState(
@@ -39,7 +40,7 @@ function getInitialViewState(
     pins.forEach(({lat, lng}) => bounds.extend([lng, lat]));
     return bounds.isEmpty()
         ? {longitude: style.center?.[0], latitude: style.center?.[1], zoom: style.zoom}
-        : {bounds, fitBoundsOptions: {padding: 40, maxZoom: 16}};
+        : {bounds, fitBoundsOptions: {padding: 56, maxZoom: 16}};
 }
 
 function RouteLine({polyline}: {polyline: Polyline}): ReactElement {
@@ -110,7 +111,7 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
                                 key={index}
                                 latitude={lat}
                                 longitude={lng}
-                                style={{zIndex: index === editedStopIndex ? 1 : 0, cursor: 'pointer'}}
+                                style={index === editedStopIndex ? EDITED_PIN_STYLE : undefined}
                                 draggable={index === editedStopIndex}
                                 onDragEnd={event => placeEditedStop(event.lngLat)}
                                 onClick={() => onSelectStop?.(index)}>
@@ -120,7 +121,16 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
                     </MapView>
                 )}
             </Box>
-            {styleQuery.isError && <Alert severity="info">{translate('tours.map.unavailable', {city})}</Alert>}
+            {polyline.length === 0 && editedStopIndex !== undefined && (
+                <Alert severity="info" role="note">
+                    {translate('tours.map.noRoute')}
+                </Alert>
+            )}
+            {styleQuery.isError && (
+                <Alert severity="info" role="note">
+                    {translate('tours.map.unavailable', {city})}
+                </Alert>
+            )}
         </Stack>
     );
 }

@@ -1,4 +1,5 @@
 import type {TourStatus} from '@miette/domain';
+import {tourInputSchema} from '@miette/domain/operator';
 import CheckIcon from '@mui/icons-material/CheckCircleOutline';
 import ChecklistIcon from '@mui/icons-material/Checklist';
 import {Box, Button, ListItemText, Menu, MenuItem, Stack, Typography} from '@mui/material';
@@ -23,7 +24,8 @@ function PublicationChecklist({onSelectProblem}: {onSelectProblem: (problem: Fie
     // react-hook-form revalidates only the edited field, but importing a route can also fix a stop's position.
     useEffect(() => {
         if (isSubmitted) {
-            void trigger();
+            // Without field names, `trigger` would also clear the error of a failed save.
+            void trigger(tourInputSchema.keyof().options);
         }
     }, [problems, isSubmitted, trigger]);
 

@@ -24,7 +24,14 @@ interface Versions<Value> {
 
 type ConflictListener = (path: string, remoteValue: unknown) => void;
 
-/** Merges objects field by field. A list counts as one field. */
+/** Lists whose items are independent of each other and keep their index when one is edited. */
+const ITEMISED_LISTS = ['priceTiers', 'quizQuestions'];
+
+function haveSameLength(first: unknown[], ...others: unknown[][]): boolean {
+    return others.every(list => list.length === first.length);
+}
+
+/** Merges objects field by field and `ITEMISED_LISTS` item by item. An item or any other list is never split. */
 function mergeValue<Value>(
     {base, local, remote}: Versions<Value>,
     keys: string[],
@@ -36,7 +43,23 @@ function mergeValue<Value>(
     if (isEqual(remote, base) || isEqual(remote, local)) {
         return local;
     }
-    if (isPlainObject(base) && isPlainObject(local) && isPlainObject(remote)) {
+    const isInItemisedList = ITEMISED_LISTS.includes(keys[0]);
+    if (
+        isInItemisedList &&
+        Array.isArray(base) &&
+        Array.isArray(local) &&
+        Array.isArray(remote) &&
+        haveSameLength(base, local, remote)
+    ) {
+        return local.map((localItem, index) =>
+            mergeValue(
+                {base: base[index], local: localItem, remote: remote[index]},
+                [...keys, String(index)],
+                onConflict,
+            ),
+        ) as Value;
+    }
+    if (!isInItemisedList && isPlainObject(base) && isPlainObject(local) && isPlainObject(remote)) {
         return mapValues(local, (localField, key) =>
             mergeValue({base: base[key], local: localField, remote: remote[key]}, [...keys, String(key)], onConflict),
         ) as Value;
