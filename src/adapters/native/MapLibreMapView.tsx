@@ -19,7 +19,7 @@ function PositionLayer({positionSource}: Pick<MapViewProps, 'positionSource'>): 
     const position = useSyncExternalStore(positionSource.subscribe, positionSource.getPosition);
     return (
         <GeoJSONSource id="miette-position" data={createPointData(position)}>
-            <Layer id="miette-position" type="circle" {...positionLayerStyle} />
+            <Layer id="miette-position" afterId="miette-route" type="circle" {...positionLayerStyle} />
         </GeoJSONSource>
     );
 }
@@ -62,7 +62,8 @@ export function MapLibreMapView({
                 <Layer id="miette-current-leg" type="line" {...currentLegLayerStyle} />
             </GeoJSONSource>
             <GeoJSONSource id="miette-route" data={routeData}>
-                <Layer id="miette-route" type="line" {...routeLayerStyle} />
+                {/* Without `afterId`, Android restores the layers in arbitrary order when the style changes. */}
+                <Layer id="miette-route" afterId="miette-current-leg" type="line" {...routeLayerStyle} />
             </GeoJSONSource>
             <PositionLayer positionSource={positionSource} />
             {markers.map(({id, position, content, onPress}) => (
