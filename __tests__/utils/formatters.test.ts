@@ -15,6 +15,10 @@ describe('createFormatters', () => {
         ]);
     });
 
+    it('writes the first of a month as an ordinal in French', () => {
+        expect(french.formatLongDate('2027-08-01')).toBe('dimanche 1er août 2027');
+    });
+
     it.each([
         [45, '45\u00a0min'],
         [120, '2\u00a0h'],

@@ -3,7 +3,8 @@ import moment from 'moment';
 import 'moment/locale/fr';
 
 const NO_BREAK_SPACE = '\u00a0';
-const SHORT_DATE_PATTERN = ['D', 'MMM', 'YYYY'].join(NO_BREAK_SPACE);
+/** In French, `Do` writes `1er` and leaves the other days as they are. */
+const DAY_PATTERNS: Record<Locale, string> = {en: 'D', fr: 'Do'};
 const MEGABYTE_UNITS: Record<Locale, string> = {en: 'MB', fr: 'Mo'};
 
 export interface Formatters {
@@ -35,14 +36,15 @@ export function createFormatters(locale: Locale): Formatters {
     const priceFormat = new Intl.NumberFormat(locale, {style: 'currency', currency: 'EUR'});
     const decimalFormat = new Intl.NumberFormat(locale, {minimumFractionDigits: 1, maximumFractionDigits: 1});
     const joinWords = (...words: (string | number)[]): string => words.join(NO_BREAK_SPACE);
+    const shortDatePattern = joinWords(DAY_PATTERNS[locale], 'MMM', 'YYYY');
     const formatDate = (date: string, pattern: string): string => moment.utc(date).locale(locale).format(pattern);
     const formatKilometres = (distanceM: number): string => joinWords(decimalFormat.format(distanceM / 1000), 'km');
 
     return {
         formatPrice: cents => priceFormat.format(cents / 100),
-        formatLongDate: date => formatDate(date, 'dddd D MMMM YYYY'),
-        formatShortDate: date => formatDate(date, SHORT_DATE_PATTERN),
-        formatInstantDate: timestamp => moment(timestamp).locale(locale).format(SHORT_DATE_PATTERN),
+        formatLongDate: date => formatDate(date, `dddd ${DAY_PATTERNS[locale]} MMMM YYYY`),
+        formatShortDate: date => formatDate(date, shortDatePattern),
+        formatInstantDate: timestamp => moment(timestamp).locale(locale).format(shortDatePattern),
         formatMonth: date => formatDate(date, 'MMMM YYYY'),
         formatWeekday: day => moment.localeData(locale).weekdays()[day],
         formatDuration(durationMin) {
