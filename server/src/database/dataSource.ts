@@ -23,6 +23,8 @@ export async function connectDatabase(databaseUrl: string): Promise<DataSource> 
     const dataSource = new DataSource({
         type: 'mysql',
         url: databaseUrl,
+        // TypeORM discards the URL's query string. mysql2 reads options such as `ssl` from it.
+        extra: {uri: databaseUrl},
         charset: 'utf8mb4_unicode_ci',
         timezone: 'Z',
         // Without this, a DATE passes through `Date` and is read a day early west of UTC.

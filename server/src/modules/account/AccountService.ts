@@ -2,7 +2,7 @@ import type {Locale, UserUpdate} from '@miette/domain';
 import type {DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import type {Clock} from '../../Clock';
-import {insertIfAbsent} from '../../database/queries';
+import {insertIfAbsent, runTransaction} from '../../database/queries';
 import {BookingEntity, UserEntity, type UserRecord} from '../../entities';
 import type {ReviewService} from '../reviews/ReviewService';
 
@@ -28,7 +28,7 @@ export class AccountService {
 
     /** Foreign keys delete the passkeys, sessions, messages and e-mails, and set each booking's `userId` to null. */
     async deleteUser(userId: string): Promise<void> {
-        await this.dataSource.transaction(async manager => {
+        await runTransaction(this.dataSource, async manager => {
             await this.reviews.deleteUserReviews(manager, userId);
             await manager.update(BookingEntity, {userId}, {idempotencyKey: null});
             await manager.delete(UserEntity, userId);

@@ -2,6 +2,7 @@ import {MS_PER_MINUTE, SIGN_IN_CODE_LENGTH, type CodeRequest, type CodeVerificat
 import {createHmac, randomInt} from 'node:crypto';
 import {LessThan, type DataSource} from 'typeorm';
 import {ApiError} from '../../ApiError';
+import {runTransaction} from '../../database/queries';
 import {MS_PER_DAY, MS_PER_HOUR} from '../../durations';
 import {SignInStateEntity, type SignInCode, type SignInStateRecord} from '../../entities';
 import type {Mailer} from '../email/Mailer';
@@ -98,7 +99,7 @@ export class SignInCodeService {
     private updateState<Result>(email: string, mutateState: (state: SignInStateRecord) => Result): Promise<Result> {
         const emailHash = this.calculateHmac(email);
         const expiresAt = new Date(Date.now() + MS_PER_DAY);
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             // INSERT ... ON DUPLICATE KEY UPDATE locks the row whether or not it existed.
             await manager
                 .createQueryBuilder()

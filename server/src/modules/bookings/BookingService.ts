@@ -3,6 +3,7 @@ import type {DataSource} from 'typeorm';
 import {ApiError} from '../../ApiError';
 import type {Clock} from '../../Clock';
 import {findPage} from '../../database/paging';
+import {runTransaction} from '../../database/queries';
 import {BookingEntity, TourEntity} from '../../entities';
 import type {PaymentService} from '../payments/PaymentService';
 import {getOwnBooking, lockBooking, requireContentAccess, type OwnBookingKey} from './bookingQueries';
@@ -37,7 +38,7 @@ export class BookingService {
 
     /** Starting a booking again within its window changes nothing. */
     startBooking(key: OwnBookingKey): Promise<Booking> {
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             const booking = await lockBooking(manager, key);
             requireContentAccess(booking);
             const tour = await manager.findOneByOrFail(TourEntity, {id: booking.tourId});

@@ -3,6 +3,7 @@ import type {Logger} from 'pino';
 import {LessThan, LessThanOrEqual, type DataSource, type EntityManager} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import type {Clock} from '../../Clock';
+import {findWithSharedLock} from '../../database/queries';
 import {MS_PER_DAY} from '../../durations';
 import {OutboxEmailEntity, UserEntity, type OutboxEmailRecord} from '../../entities';
 import {claimAttempt} from '../../jobs/claimAttempt';
@@ -29,7 +30,7 @@ export class Outbox {
         userId: string | null,
         createContent: (locale: Locale) => EmailContent,
     ): Promise<void> {
-        const user = userId === null ? null : await manager.findOneBy(UserEntity, {id: userId});
+        const user = userId === null ? null : await findWithSharedLock(manager, UserEntity, userId);
         if (user) {
             await this.insertEmail(manager, user.email, createContent(user.locale), user.id);
         }

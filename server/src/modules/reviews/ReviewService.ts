@@ -4,7 +4,7 @@ import {v7 as createUuid} from 'uuid';
 import {ApiError, requireRecord} from '../../ApiError';
 import type {Clock} from '../../Clock';
 import {findPage} from '../../database/paging';
-import {FOR_UPDATE, insertIfAbsent} from '../../database/queries';
+import {FOR_UPDATE, insertIfAbsent, runTransaction} from '../../database/queries';
 import {ReviewEntity, TourEntity, type ReviewRecord} from '../../entities';
 import {getOwnBooking} from '../bookings/bookingQueries';
 import {createOwnReviewResponse, createPublicReviewResponse} from './reviewResponses';
@@ -68,7 +68,7 @@ export class ReviewService {
 
     /** A later decision replaces an earlier one. */
     moderateReview(reviewId: string, decision: ModerationDecision): Promise<ReviewRecord> {
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             const previous = requireRecord(
                 await manager.findOne(ReviewEntity, {where: {id: reviewId}, lock: FOR_UPDATE}),
                 `review ${reviewId}`,

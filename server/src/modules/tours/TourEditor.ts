@@ -20,7 +20,7 @@ import {
 import {v7 as createUuid} from 'uuid';
 import {ApiError, requireRecord} from '../../ApiError';
 import type {Clock} from '../../Clock';
-import {FOR_UPDATE} from '../../database/queries';
+import {FOR_UPDATE, runTransaction} from '../../database/queries';
 import {
     BookingEntity,
     RoutePathEntity,
@@ -66,12 +66,12 @@ export class TourEditor {
     }
 
     createTour(input: TourInput): Promise<EditableTour> {
-        return this.dataSource.transaction(manager => this.saveTour(manager, input, null));
+        return runTransaction(this.dataSource, manager => this.saveTour(manager, input, null));
     }
 
     /** Throws `edit_conflict` when the tour was saved since the caller read `expectedRevision`. */
     updateTour(tourId: string, input: TourInput, expectedRevision: number): Promise<EditableTour> {
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             const previous = requireRecord(
                 await manager.findOne(TourEntity, {where: {id: tourId}, lock: FOR_UPDATE}),
                 `tour ${tourId}`,
