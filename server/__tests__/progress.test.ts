@@ -151,6 +151,37 @@ describe('POST /progress/sync', () => {
     });
 });
 
+describe("POST /progress/sync from a phone whose clock is set to tomorrow's booked date", () => {
+    const TOMORROW = '2027-06-15T09:00:00.000Z';
+
+    beforeEach(async () => {
+        booking = await customer.createPaidBooking({date: '2027-06-15'});
+    });
+
+    it('does not start the booking', async () => {
+        const {body} = await syncProgress(completeStops(stops, TOMORROW), {
+            startedAt: TOMORROW,
+            lastStopOpenedAt: TOMORROW,
+        });
+
+        expect(body.booking).toMatchObject({status: 'confirmed', startedAt: null, lastStopOpenedAt: null});
+    });
+
+    it('stores only the redemptions', async () => {
+        const {body} = await syncProgress(completeStops(stops, TOMORROW));
+
+        expect(body.progress.map(row => row.stopId)).toEqual([stops[1].id, stops[2].id]);
+    });
+
+    it('starts the booking when the clock is at most 15 minutes ahead', async () => {
+        server.setClock('2027-06-15T07:45:00Z');
+
+        const {body} = await syncProgress([], {startedAt: '2027-06-15T08:00:00.000Z'});
+
+        expect(body.booking.status).toBe('started');
+    });
+});
+
 describe('POST /progress/sync after a stop was added to the tour', () => {
     beforeEach(async () => {
         const tour = await server.createTour();

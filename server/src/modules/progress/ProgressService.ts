@@ -1,9 +1,10 @@
-import {getLocalDate, isWithinTourWindow, type StopProgress, type SyncRequest, type SyncResponse} from '@miette/domain';
+import {getLocalDate, type StopProgress, type SyncRequest, type SyncResponse} from '@miette/domain';
+import {getMonth} from '@miette/domain/operator';
 import type {DataSource, EntityManager} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError} from '../../ApiError';
 import type {Clock} from '../../Clock';
-import {insertIfAbsent} from '../../database/queries';
+import {insertIfAbsent, runTransaction} from '../../database/queries';
 import {
     BookingChangeEntity,
     BookingEntity,
@@ -17,7 +18,13 @@ import {
 } from '../../entities';
 import {lockBooking, requirePayment} from '../bookings/bookingQueries';
 import {loadBookingResponse} from '../bookings/bookingResponses';
-import {deriveBookingProgress, findAnomalyReason, type SyncContext, type SyncStop} from './progressRules';
+import {
+    deriveBookingProgress,
+    findAnomalyReason,
+    isValidEventTime,
+    type SyncContext,
+    type SyncStop,
+} from './progressRules';
 
 export interface SyncResult extends SyncResponse {
     /** The stops for which a different redemption was already stored. */
@@ -76,7 +83,7 @@ export class ProgressService {
 
     syncProgress(userId: string, request: SyncRequest): Promise<SyncResult> {
         const {bookingId} = request;
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             const context = await this.loadContext(manager, userId, bookingId);
             const receivedRows = request.progress.map((input, index) => parseRow(context, input, index));
             const {progress, conflictingStopIds} = await this.mergeRows(manager, context, receivedRows);
@@ -114,8 +121,7 @@ export class ProgressService {
         context: SyncContext,
         receivedRows: ReceivedRow[],
     ): Promise<{progress: StopProgressRecord[]; conflictingStopIds: string[]}> {
-        const {booking, tour} = context;
-        const progress = await manager.findBy(StopProgressEntity, {bookingId: booking.id});
+        const progress = await manager.findBy(StopProgressEntity, {bookingId: context.booking.id});
         const conflictingStopIds: string[] = [];
         for (const {stop, row, redemption} of receivedRows) {
             const storedRow = progress.find(({stopId}) => stopId === stop.id);
@@ -124,7 +130,7 @@ export class ProgressService {
                     conflictingStopIds.push(stop.id);
                     await this.recordRedemption(manager, context, {...redemption, stop, isDuplicate: true});
                 }
-            } else if (redemption || isWithinTourWindow(booking, tour, row.completedAt)) {
+            } else if (redemption || isValidEventTime(context, row.completedAt)) {
                 progress.push(row);
                 await manager.insert(StopProgressEntity, row);
                 if (redemption) {
@@ -156,7 +162,7 @@ export class ProgressService {
             method,
             redeemedAt,
             receivedAt: now,
-            statementMonth: getLocalDate(now, tour.timezone).slice(0, 'YYYY-MM'.length),
+            statementMonth: getMonth(getLocalDate(now, tour.timezone)),
             anomalyReason,
             needsReview: anomalyReason !== null,
         });

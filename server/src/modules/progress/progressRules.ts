@@ -1,5 +1,6 @@
 import {
     areAllStopsDone,
+    calculateOpensAt,
     getEpochMs,
     isBookingClosed,
     isWithinTourWindow,
@@ -33,6 +34,15 @@ interface RedemptionFacts {
     wasBookingMoved: boolean;
 }
 
+function isInFuture(instant: Date, now: Date): boolean {
+    return instant.getTime() > now.getTime() + CLOCK_TOLERANCE_MS;
+}
+
+/** Whether a phone's `instant` is in the tour's window, and that window has opened by the server's clock. */
+export function isValidEventTime({booking, tour, now}: SyncContext, instant: Instant): boolean {
+    return isWithinTourWindow(booking, tour, instant) && !isInFuture(calculateOpensAt(tour, booking.date), now);
+}
+
 export function findAnomalyReason(
     {booking, tour, now}: SyncContext,
     redemption: RedemptionFacts,
@@ -47,7 +57,7 @@ export function findAnomalyReason(
     if (!isWithinTourWindow(booking, tour, redeemedAt)) {
         return wasBookingMoved ? 'booking_moved' : 'outside_window';
     }
-    if (redeemedAt.getTime() > now.getTime() + CLOCK_TOLERANCE_MS) {
+    if (isInFuture(redeemedAt, now)) {
         return 'future_timestamp';
     }
     return stop.archivedAt !== null && stop.archivedAt <= redeemedAt ? 'stop_archived' : null;
@@ -71,10 +81,10 @@ function isTourDone({tour, stops}: SyncContext, progress: StopProgressRecord[], 
     );
 }
 
-function findEarliestInWindow({booking, tour}: SyncContext, instants: (Instant | null)[]): Date | null {
+function findEarliestInWindow(context: SyncContext, instants: (Instant | null)[]): Date | null {
     const timesMs = instants
         .filter(instant => instant !== null)
-        .filter(instant => isWithinTourWindow(booking, tour, instant))
+        .filter(instant => isValidEventTime(context, instant))
         .map(getEpochMs);
     return timesMs.length > 0 ? new Date(Math.min(...timesMs)) : null;
 }
