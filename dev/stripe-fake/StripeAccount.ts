@@ -3,7 +3,15 @@ import type Stripe from 'stripe';
 
 export type FakePaymentIntent = Pick<
     Stripe.PaymentIntent,
-    'id' | 'object' | 'amount' | 'amount_received' | 'currency' | 'status' | 'client_secret' | 'metadata'
+    | 'id'
+    | 'object'
+    | 'amount'
+    | 'amount_received'
+    | 'currency'
+    | 'status'
+    | 'client_secret'
+    | 'metadata'
+    | 'payment_method_types'
 >;
 export type FakeRefund = Pick<
     Stripe.Refund,
@@ -52,7 +60,9 @@ export class StripeAccount {
         private readonly emitEvent: (type: Stripe.Event.Type, object: object) => void,
     ) {}
 
-    createPaymentIntent(params: Pick<FakePaymentIntent, 'amount' | 'currency' | 'metadata'>): FakePaymentIntent {
+    createPaymentIntent(
+        params: Pick<FakePaymentIntent, 'amount' | 'currency' | 'metadata' | 'payment_method_types'>,
+    ): FakePaymentIntent {
         if (params.amount < MIN_AMOUNT_CENTS) {
             throw new InvalidRequestError('amount_too_small', 'Amount must be at least €0.50 eur');
         }

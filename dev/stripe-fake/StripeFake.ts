@@ -20,12 +20,12 @@ interface StripeResponse {
     body: object;
 }
 
-function readMetadata(fields: FormFields): Stripe.Metadata {
+/** Returns the object or array that the SDK encodes as `fieldName[key]=value` fields. */
+function readNestedField(fields: FormFields, fieldName: string): FormFields {
     return Object.fromEntries(
-        Object.entries(fields).flatMap(([name, value]) => {
-            const key = /^metadata\[(.+)]$/.exec(name)?.[1];
-            return key ? [[key, value]] : [];
-        }),
+        Object.entries(fields)
+            .filter(([name]) => name.startsWith(`${fieldName}[`))
+            .map(([name, value]) => [name.slice(fieldName.length + 1, -1), value]),
     );
 }
 
@@ -78,7 +78,8 @@ export class StripeFake {
             account.createPaymentIntent({
                 amount: Number(body.amount),
                 currency: body.currency,
-                metadata: readMetadata(body),
+                payment_method_types: Object.values(readNestedField(body, 'allowed_payment_method_types')),
+                metadata: readNestedField(body, 'metadata'),
             }),
         );
         this.addRoute('GET', '/v1/payment_intents/:id', ({params}) => account.getPaymentIntent(params.id));
@@ -87,7 +88,7 @@ export class StripeFake {
             account.createRefund({
                 payment_intent: body.payment_intent,
                 amount: Number(body.amount),
-                metadata: readMetadata(body),
+                metadata: readNestedField(body, 'metadata'),
             }),
         );
         this.addRoute('GET', '/v1/refunds', ({query}) => ({

@@ -45,12 +45,21 @@ describe('POST /bookings', () => {
         expect(listPaymentIntents(booking.id)).toMatchObject([{amount: totalCents, currency: 'eur'}]);
     });
 
+    it('allows payment by card only', async () => {
+        const {booking} = await customer.createPendingBooking();
+
+        expect(listPaymentIntents(booking.id)).toMatchObject([{payment_method_types: ['card']}]);
+    });
+
     it.each([
         [{partySize: 7}, 'partySize must be an integer from 1 to 6, received 7'],
         [{partySize: 0}, 'partySize must be an integer from 1 to 6, received 0'],
         [{partySize: 1.5}, 'partySize must be an integer from 1 to 6, received 1.5'],
         [{partySize: '2'}, 'partySize must be an integer from 1 to 6, received string'],
         [{date: '2027-02-30'}, 'date: Invalid ISO date'],
+        [{date: '0000-01-01'}, 'date must have a year from 2000 to 2999'],
+        [{expectedTotalCents: 1e21}, expect.stringMatching(/^expectedTotalCents/)],
+        [{acknowledgedAllergens: ['kiwi']}, expect.stringMatching(/^acknowledgedAllergens\.0/)],
         [{tourId: '1'}, 'tourId: Invalid UUID'],
     ])('returns 400 and stores nothing for %j', async (changes, message) => {
         expect(await customer.requestBooking(changes)).toMatchObject({
@@ -72,6 +81,7 @@ describe('POST /bookings', () => {
         [{acknowledgedAllergens: ['gluten', 'milk', 'nuts', 'fish']}, 'allergens_changed'],
         [{date: '2027-06-13'}, 'date_unavailable'],
         [{date: '2027-12-12'}, 'date_unavailable'],
+        [{date: '2999-12-31'}, 'date_unavailable'],
     ])('returns 409 and stores nothing for %j', async (changes, code) => {
         expect(await customer.requestBooking(changes)).toMatchObject({status: 409, body: {code}});
         expect(await listStoredBookings()).toEqual([]);
@@ -104,6 +114,14 @@ describe('POST /bookings', () => {
             booking: {id: body.booking.id, status: 'confirmed'},
             paymentClientSecret: null,
         });
+    });
+
+    it('returns 409 to a retry after the tour was unpublished', async () => {
+        const tour = await server.createTour();
+        await customer.requestBooking({tourId: tour.id}, 'retry');
+        await server.updateTour(tour, {status: 'draft'});
+
+        expect((await customer.requestBooking({tourId: tour.id}, 'retry')).body.code).toBe('booking_not_payable');
     });
 
     it('returns 409 when the key is reused with another body', async () => {

@@ -7,9 +7,9 @@ import {
 } from '@miette/domain';
 import type {DataSource, EntityManager} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
-import {ApiError, requireRecord} from '../../ApiError';
+import {ApiError} from '../../ApiError';
 import type {Clock} from '../../Clock';
-import {insertIfAbsent} from '../../database/queries';
+import {findWithSharedLock, insertIfAbsent, runTransaction} from '../../database/queries';
 import {BookingEntity, TourEntity, type BookingRecord, type TourRecord} from '../../entities';
 import type {PaymentService, PreparedPayment} from '../payments/PaymentService';
 import {isDateAvailable} from '../tours/availability';
@@ -58,11 +58,20 @@ export class CheckoutService {
 
     /** A repeated request with the same `key` returns the first booking and its PaymentIntent. */
     async createBooking(key: RequestKey, request: BookingRequest): Promise<BookingPayment> {
-        const booking = await this.findOrInsertBooking(key, request);
-        validateReplay(booking, request);
+        const earlierBooking = await this.dataSource.manager.findOneBy(BookingEntity, key);
+        if (earlierBooking) {
+            validateReplay(earlierBooking, request);
+            return this.resumePayment({id: earlierBooking.id, userId: key.userId});
+        }
+        const booking = await runTransaction(this.dataSource, manager => this.insertBooking(manager, key, request));
+        if (!booking) {
+            // The insert lost to a parallel request with the same key, or to a booking with the same random reference.
+            return this.createBooking(key, request);
+        }
         return this.loadPaymentResponse(await this.payments.preparePayment(booking));
     }
 
+    /** Withholds the client secret once the tour is unpublished or its date is no longer bookable. */
     async resumePayment(key: OwnBookingKey): Promise<BookingPayment> {
         const {manager} = this.dataSource;
         const payment = await this.payments.preparePayment(await getOwnBooking(manager, key));
@@ -76,15 +85,6 @@ export class CheckoutService {
         return this.loadPaymentResponse(payment);
     }
 
-    /** An insert loses to a parallel request with the same key, or to a booking with the same random reference. */
-    private async findOrInsertBooking(key: RequestKey, request: BookingRequest): Promise<BookingRecord> {
-        return (
-            (await this.dataSource.manager.findOneBy(BookingEntity, key)) ??
-            (await this.dataSource.transaction(manager => this.insertBooking(manager, key, request))) ??
-            this.findOrInsertBooking(key, request)
-        );
-    }
-
     /** Returns null when the booking duplicates a unique key. */
     private async insertBooking(
         manager: EntityManager,
@@ -92,13 +92,11 @@ export class CheckoutService {
         request: BookingRequest,
     ): Promise<BookingRecord | null> {
         const {tourId, date, partySize} = request;
-        // A concurrent save of the tour either precedes these checks or sees this booking. TypeORM's
-        // `pessimistic_read` emits FOR SHARE, which MariaDB rejects.
-        await manager.query('SELECT id FROM tours WHERE id = ? LOCK IN SHARE MODE', [tourId]);
-        const tour = requireRecord(
-            await manager.findOneBy(TourEntity, {id: tourId, status: 'published'}),
-            `tourId ${tourId}`,
-        );
+        // A concurrent save of the tour either precedes these checks or sees this booking.
+        const tour = await findWithSharedLock(manager, TourEntity, tourId);
+        if (tour?.status !== 'published') {
+            throw new ApiError('not_found', `tourId ${tourId} names no published tour`);
+        }
         const now = this.clock.getNow();
         if (!(await isDateAvailable(manager, tour, date, now))) {
             throw new ApiError('date_unavailable', `date ${date} is not bookable`);

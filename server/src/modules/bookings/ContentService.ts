@@ -6,14 +6,14 @@ import type {MediaService} from '../media/MediaService';
 import {listAudioIds, listScheduledStops, type ScheduledStop} from '../tours/stopQueries';
 import {getOwnBooking, requireContentAccess, type OwnBookingKey} from './bookingQueries';
 
-type PlacedStop = ScheduledStop & Pick<Stop, 'lat' | 'lng'>;
+type PositionedStop = ScheduledStop & Pick<Stop, 'lat' | 'lng'>;
 
 /** A stop lacks a position only in a draft whose bookings are all in the past. */
-function hasPosition(stop: ScheduledStop): stop is PlacedStop {
+function hasPosition(stop: ScheduledStop): stop is PositionedStop {
     return stop.lat !== null && stop.lng !== null;
 }
 
-function createStopResponse(stop: PlacedStop, files: MediaFileRecord[]): Stop {
+function createStopResponse(stop: PositionedStop, files: MediaFileRecord[]): Stop {
     const findFile = (fileId: string | null): MediaFileRecord | undefined => files.find(({id}) => id === fileId);
     const photos = stop.photoIds.flatMap(photoId => findFile(photoId) ?? []);
     const englishAudio = findFile(stop.audioIds.en);
