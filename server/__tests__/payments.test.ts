@@ -1,7 +1,8 @@
-import {createEvent} from '../../dev/stripe-fake/WebhookSender';
+import Stripe from 'stripe';
+import {createEvent, FAKE_WEBHOOK_SECRET} from '../../dev/stripe-fake/WebhookSender';
 import {runInParallel} from './support/builders';
 import {setUpTestServer} from './support/TestServer';
-import {MS_PER_MINUTE} from './support/time';
+import {advanceRealTime, MS_PER_MINUTE} from './support/time';
 
 const server = setUpTestServer();
 let customer;
@@ -115,6 +116,18 @@ describe('POST /webhooks/stripe', () => {
         expect(body.code).toBe('invalid_signature');
     });
 
+    it.each([
+        [1, 204],
+        [6, 400],
+    ])('answers a signature that is %i minutes old with %i', async (ageMin, status) => {
+        const payload = JSON.stringify(attemptPayment());
+        const signature = Stripe.webhooks.generateTestHeaderString({payload, secret: FAKE_WEBHOOK_SECRET});
+        const headers = {'content-type': 'application/json', 'stripe-signature': signature};
+        advanceRealTime(ageMin * MS_PER_MINUTE);
+
+        expect((await server.visitor.post('/webhooks/stripe', payload, headers)).status).toBe(status);
+    });
+
     it.each([{amount_received: 50}, {amount: 50}, {currency: 'usd'}, {id: 'pi_unknown'}])(
         'confirms nothing for %j',
         async changes => {
@@ -132,6 +145,31 @@ describe('POST /webhooks/stripe', () => {
         server.advanceClock(2 * MS_PER_MINUTE);
 
         await deliverEvent(event);
+
+        expect(await readStatus()).toBe('confirmed');
+    });
+
+    it('confirms once, and refunds nothing, when that webhook races the cancellation job and a read', async () => {
+        server.advanceClock(29 * MS_PER_MINUTE);
+        const event = attemptPayment();
+        server.advanceClock(2 * MS_PER_MINUTE);
+
+        await Promise.all([
+            server.runJob('cancelUnpaidBookings'),
+            deliverEvent(event),
+            customer.getBooking(booking.id),
+        ]);
+
+        expect(await server.listEmails(customer.user.email)).toMatchObject([
+            {subject: expect.stringMatching(/is confirmed$/)},
+        ]);
+        expect(await submitRefunds()).toEqual([]);
+    });
+
+    it('confirms the booking while SMTP is down', async () => {
+        server.api.inbox.isAvailable = false;
+
+        await deliverEvent(attemptPayment());
 
         expect(await readStatus()).toBe('confirmed');
     });

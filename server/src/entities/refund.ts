@@ -9,7 +9,7 @@ export interface RefundRecord {
     idempotencyKey: string | null;
     amountCents: number;
     status: RefundStatus;
-    /** The operator's e-mail address, or null for the automatic refund of a late payment. */
+    /** The operator's e-mail address, `Stripe` for an external refund, or null for the refund of a late payment. */
     requestedBy: string | null;
     /** The id of Stripe's Refund, once Stripe has accepted the request. */
     refundRef: string | null;

@@ -3,6 +3,7 @@ import type {Logger} from 'pino';
 import type Stripe from 'stripe';
 import {IsNull, LessThanOrEqual, type DataSource, type EntityManager} from 'typeorm';
 import type {Clock} from '../../Clock';
+import {runTransaction} from '../../database/queries';
 import {BookingEntity, TourEntity, type BookingRecord} from '../../entities';
 import {lockBooking} from '../bookings/bookingQueries';
 import {createConfirmationEmail} from '../email/bookingEmails';
@@ -83,11 +84,25 @@ export class PaymentService {
         if (intent.status === 'canceled') {
             await this.cancelPendingBooking(booking);
         } else if (isPaidInFull(intent, booking)) {
-            await this.dataSource.transaction(manager => this.recordPayment(manager, booking.id));
+            await runTransaction(this.dataSource, manager => this.recordPayment(manager, booking.id));
         } else {
             const {amount_received: receivedCents, currency} = intent;
             this.logger.error({bookingId: booking.id, receivedCents, currency}, 'payment does not match totalCents');
         }
+    }
+
+    /** Records the payment first when the event of its refund arrives before its own. */
+    async applyRefundEvent(stripeRefund: Stripe.Refund): Promise<void> {
+        const paymentRef = stripeRefund.payment_intent;
+        const booking =
+            typeof paymentRef === 'string' && (await this.dataSource.manager.findOneBy(BookingEntity, {paymentRef}));
+        if (!booking) {
+            return;
+        }
+        if (booking.paidAt === null) {
+            await this.synchronizePayment(booking);
+        }
+        await this.refunds.applyStripeRefund(booking.id, stripeRefund);
     }
 
     /** Only the secret of the stored intent is ever returned, so an intent that loses a race cannot be paid. */

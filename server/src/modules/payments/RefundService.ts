@@ -1,18 +1,20 @@
-import {idSchema} from '@miette/domain';
 import type {Logger} from 'pino';
 import type Stripe from 'stripe';
 import {LessThanOrEqual, Not, type DataSource, type EntityManager} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError, requireRecord} from '../../ApiError';
 import type {Clock} from '../../Clock';
-import {BookingEntity, RefundEntity, TourEntity, type RefundRecord} from '../../entities';
+import {runTransaction} from '../../database/queries';
+import {BookingEntity, RefundEntity, TourEntity, type BookingRecord, type RefundRecord} from '../../entities';
 import {claimAttempt} from '../../jobs/claimAttempt';
 import {lockBooking, requirePayment} from '../bookings/bookingQueries';
 import {createRefundEmail, type RefundKind} from '../email/bookingEmails';
 import type {Outbox} from '../email/Outbox';
-import {findRefusalReason, type StripeGateway} from './StripeGateway';
+import {findRefusalReason, isSameRefund, type StripeGateway} from './StripeGateway';
 
 const BATCH_SIZE = 10;
+/** The `requestedBy` of a refund that the server first learns of from Stripe, such as one made in its dashboard. */
+const EXTERNAL_REQUESTER = 'Stripe';
 
 export interface RefundRequest {
     bookingId: string;
@@ -24,11 +26,50 @@ export interface RefundRequest {
     idempotencyKey: string | null;
 }
 
-function getRefundKind(request: RefundRequest, isCancelled: boolean): RefundKind {
-    if (request.requestedBy === null) {
+type NewRefund = Pick<RefundRecord, 'amountCents' | 'requestedBy' | 'idempotencyKey'>;
+
+function getRefundKind(refund: RefundRecord, isCancelled: boolean): RefundKind {
+    if (refund.requestedBy === null) {
         return 'late_payment';
     }
     return isCancelled ? 'cancellation' : 'partial';
+}
+
+function findFailureReason({status, failure_reason: failureReason}: Stripe.Refund): string | null {
+    return status === 'failed' || status === 'canceled' ? (failureReason ?? status) : null;
+}
+
+/**
+ * Adds `deltaCents` to the locked booking's `refundedCents`, and cancels the booking once its total is refunded. An
+ * external refund can push the sum past the total, until the refund that Stripe will not pay is recorded as failed.
+ */
+async function updateRefundedCents(
+    manager: EntityManager,
+    booking: BookingRecord,
+    deltaCents: number,
+): Promise<BookingRecord> {
+    const refundedCents = booking.refundedCents + deltaCents;
+    const isFullyRefunded = refundedCents === booking.totalCents || deltaCents === booking.totalCents;
+    const changes = {refundedCents, status: isFullyRefunded ? 'cancelled' : booking.status};
+    await manager.update(BookingEntity, booking.id, changes);
+    return {...booking, ...changes};
+}
+
+/** Returns the amount to the locked booking's balance, so that it can be refunded again. A cancellation stays. */
+async function recordFailure(
+    manager: EntityManager,
+    booking: BookingRecord,
+    refund: RefundRecord,
+    failureReason: string,
+): Promise<void> {
+    const {affected} = await manager.update(
+        RefundEntity,
+        {id: refund.id, status: Not('failed')},
+        {status: 'failed', failureReason, needsReview: true},
+    );
+    if (affected === 1) {
+        await updateRefundedCents(manager, booking, -refund.amountCents);
+    }
 }
 
 /** Records refunds in the caller's transaction. A job submits them to Stripe, which can fail them days later. */
@@ -58,29 +99,8 @@ export class RefundService {
                 `amountCents must be positive and at most the balance of ${balanceCents}, received ${amountCents}`,
             );
         }
-
-        const now = this.clock.getNow();
-        const refund: RefundRecord = {
-            ...request,
-            id: createUuid(),
-            amountCents,
-            status: 'pending',
-            refundRef: null,
-            failureReason: null,
-            attemptCount: 0,
-            nextAttemptAt: now,
-            createdAt: now,
-            needsReview: false,
-        };
-        const status = amountCents === balanceCents ? 'cancelled' : booking.status;
-        await manager.insert(RefundEntity, refund);
-        await manager.update(BookingEntity, bookingId, {status, refundedCents: booking.refundedCents + amountCents});
-
-        const tour = await manager.findOneByOrFail(TourEntity, {id: booking.tourId});
-        const kind = getRefundKind(request, status === 'cancelled');
-        await this.outbox.enqueueCustomerEmail(manager, booking.userId, locale =>
-            createRefundEmail(locale, {booking, tour}, {kind, amountCents}),
-        );
+        const refund = this.createRefundRecord(bookingId, {...request, amountCents});
+        await this.recordRefund(manager, booking, refund);
         return refund;
     }
 
@@ -95,18 +115,67 @@ export class RefundService {
     }
 
     /** The status only moves from pending to succeeded to failed, so the order of webhooks does not matter. */
-    async applyStripeRefund(stripeRefund: Stripe.Refund): Promise<void> {
-        const refunds = this.dataSource.getRepository(RefundEntity);
-        const {data: refundId} = idSchema.safeParse(stripeRefund.metadata?.refundId);
-        const refund = refundId && (await refunds.findOneBy({id: refundId}));
-        if (!refund) {
-            return;
-        }
-        await refunds.update(refund.id, {refundRef: stripeRefund.id});
-        if (stripeRefund.status === 'succeeded') {
-            await refunds.update({id: refund.id, status: 'pending'}, {status: 'succeeded'});
-        } else if (stripeRefund.status === 'failed' || stripeRefund.status === 'canceled') {
-            await this.recordFailure(refund, stripeRefund.failure_reason ?? stripeRefund.status);
+    async applyStripeRefund(bookingId: string, stripeRefund: Stripe.Refund): Promise<void> {
+        await runTransaction(this.dataSource, async manager => {
+            const booking = await lockBooking(manager, {id: bookingId});
+            const refunds = await manager.findBy(RefundEntity, {bookingId});
+            const refund = refunds.find(storedRefund => isSameRefund(storedRefund, stripeRefund));
+            if (!refund) {
+                await this.importRefund(manager, booking, stripeRefund);
+                return;
+            }
+            await manager.update(RefundEntity, refund.id, {refundRef: stripeRefund.id});
+            const failureReason = findFailureReason(stripeRefund);
+            if (failureReason) {
+                await recordFailure(manager, booking, refund, failureReason);
+            } else if (stripeRefund.status === 'succeeded' && refund.status === 'pending') {
+                await manager.update(RefundEntity, refund.id, {status: 'succeeded'});
+            }
+        });
+    }
+
+    private createRefundRecord(bookingId: string, fields: NewRefund): RefundRecord {
+        const now = this.clock.getNow();
+        return {
+            ...fields,
+            id: createUuid(),
+            bookingId,
+            status: 'pending',
+            refundRef: null,
+            failureReason: null,
+            attemptCount: 0,
+            nextAttemptAt: now,
+            createdAt: now,
+            needsReview: false,
+        };
+    }
+
+    /** Stores `refund`, deducts it from the locked booking's balance and queues the customer's e-mail. */
+    private async recordRefund(manager: EntityManager, booking: BookingRecord, refund: RefundRecord): Promise<void> {
+        const {amountCents} = refund;
+        await manager.insert(RefundEntity, refund);
+        const {status} = await updateRefundedCents(manager, booking, amountCents);
+        const tour = await manager.findOneByOrFail(TourEntity, {id: booking.tourId});
+        const kind = getRefundKind(refund, status === 'cancelled');
+        await this.outbox.enqueueCustomerEmail(manager, booking.userId, locale =>
+            createRefundEmail(locale, {booking, tour}, {kind, amountCents}),
+        );
+    }
+
+    /** A failed refund is stored too, so that an older event that arrives later cannot import it as valid. */
+    private async importRefund(
+        manager: EntityManager,
+        booking: BookingRecord,
+        stripeRefund: Stripe.Refund,
+    ): Promise<void> {
+        const fields = {amountCents: stripeRefund.amount, requestedBy: EXTERNAL_REQUESTER, idempotencyKey: null};
+        const refund = {...this.createRefundRecord(booking.id, fields), refundRef: stripeRefund.id};
+        const failureReason = findFailureReason(stripeRefund);
+        if (failureReason) {
+            await manager.insert(RefundEntity, {...refund, status: 'failed', failureReason, needsReview: true});
+        } else {
+            const status = stripeRefund.status === 'succeeded' ? 'succeeded' : 'pending';
+            await this.recordRefund(manager, booking, {...refund, status});
         }
     }
 
@@ -118,28 +187,20 @@ export class RefundService {
         try {
             const booking = await manager.findOneByOrFail(BookingEntity, {id: refund.bookingId});
             const paymentRef = requireRecord(booking.paymentRef, `PaymentIntent of booking ${booking.id}`);
-            await this.applyStripeRefund(await this.gateway.findOrCreateRefund(paymentRef, refund));
+            await this.applyStripeRefund(booking.id, await this.gateway.findOrCreateRefund(paymentRef, refund));
         } catch (error) {
             this.logger.warn({err: error, refundId: refund.id}, 'refund submission failed');
             const refusalReason = findRefusalReason(error);
             if (refusalReason && refund.refundRef === null) {
-                await this.recordFailure(refund, refusalReason);
+                await this.recordRefusal(refund, refusalReason);
             }
         }
     }
 
-    /** Returns the amount to the booking's balance, so that it can be refunded again. A cancellation stays. */
-    private async recordFailure(refund: RefundRecord, failureReason: string): Promise<void> {
-        await this.dataSource.transaction(async manager => {
-            await lockBooking(manager, {id: refund.bookingId});
-            const {affected} = await manager.update(
-                RefundEntity,
-                {id: refund.id, status: Not('failed')},
-                {status: 'failed', failureReason, needsReview: true},
-            );
-            if (affected === 1) {
-                await manager.decrement(BookingEntity, {id: refund.bookingId}, 'refundedCents', refund.amountCents);
-            }
+    private recordRefusal(refund: RefundRecord, refusalReason: string): Promise<void> {
+        return runTransaction(this.dataSource, async manager => {
+            const booking = await lockBooking(manager, {id: refund.bookingId});
+            await recordFailure(manager, booking, refund, refusalReason);
         });
     }
 }

@@ -26,6 +26,11 @@ export function findRefusalReason(error: unknown): string | null {
     return cause instanceof Stripe.errors.StripeInvalidRequestError ? (cause.code ?? cause.message) : null;
 }
 
+/** The metadata identifies a submitted refund before its `refundRef` is stored. */
+export function isSameRefund(refund: RefundRecord, stripeRefund: Stripe.Refund): boolean {
+    return refund.refundRef === stripeRefund.id || refund.id === stripeRefund.metadata?.refundId;
+}
+
 /** Makes every call to Stripe. A failed call throws `payment_unavailable` with the SDK's error as its cause. */
 export class StripeGateway {
     constructor(
@@ -64,13 +69,13 @@ export class StripeGateway {
             );
     }
 
-    /** Looks before it creates, because an idempotency key expires after a day and replays a 5xx until then. */
+    /** Lists the refunds first, because an idempotency key expires after a day and replays a 5xx until then. */
     async findOrCreateRefund(paymentRef: string, refund: RefundRecord): Promise<Stripe.Refund> {
         const {data: stripeRefunds} = await this.stripe.refunds
             .list({payment_intent: paymentRef, limit: MAX_LIST_LENGTH})
             .catch(rejectAsUnavailable);
         return (
-            stripeRefunds.find(({metadata}) => metadata?.refundId === refund.id) ??
+            stripeRefunds.find(stripeRefund => isSameRefund(refund, stripeRefund)) ??
             this.stripe.refunds
                 .create(
                     {payment_intent: paymentRef, amount: refund.amountCents, metadata: {refundId: refund.id}},

@@ -5,7 +5,7 @@ import {NO_CONTENT, type ApiServer} from '../../http/ApiServer';
 const headersSchema = z.object({'stripe-signature': z.string().default('')});
 
 /** Needs its own scope, because it replaces the JSON parser: the signature covers the raw body. */
-export function registerWebhookRoutes(scope: ApiServer, {payments, refunds, stripeGateway}: Services): void {
+export function registerWebhookRoutes(scope: ApiServer, {payments, stripeGateway}: Services): void {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('application/json', {parseAs: 'string'}, (_request, body, done) => done(null, body));
 
@@ -26,9 +26,10 @@ export function registerWebhookRoutes(scope: ApiServer, {payments, refunds, stri
                 case 'payment_intent.canceled':
                     await payments.applyPaymentIntent(event.data.object);
                     break;
+                case 'refund.created':
                 case 'refund.updated':
                 case 'refund.failed':
-                    await refunds.applyStripeRefund(event.data.object);
+                    await payments.applyRefundEvent(event.data.object);
                     break;
             }
             return reply.code(204).send();
