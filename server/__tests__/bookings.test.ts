@@ -31,8 +31,16 @@ describe('GET /bookings', () => {
         expect(new Set([...firstPage.items, ...secondPage.items].map(({id}) => id)).size).toBe(23);
     });
 
-    it('returns 400 for a malformed cursor', async () => {
-        expect((await customer.get('/bookings?cursor=2')).body).toEqual({
+    it('accepts a cursor with the largest timestamp', async () => {
+        await customer.createPaidBooking();
+
+        const {body} = await customer.get(`/bookings?cursor=99999999999999_${customer.user.id}`);
+
+        expect(body.items).toHaveLength(1);
+    });
+
+    it.each(['2', '', '%00', `-1_${'0'.repeat(36)}`])('returns 400 for the cursor "%s"', async cursor => {
+        expect((await customer.get(`/bookings?cursor=${cursor}`)).body).toEqual({
             code: 'invalid_input',
             message: 'cursor must be the nextCursor of a previous page',
         });

@@ -151,6 +151,7 @@ describe('an irregular redemption is stored for review', () => {
         ['2027-06-14T07:59:00.000Z', 'outside_window'],
         ['2027-06-14T16:00:00.000Z', 'outside_window'],
         ['1970-01-01T00:00:00.000Z', 'outside_window'],
+        ['9999-12-31T23:59:59.9999999Z', 'outside_window'],
         ['2027-06-14T15:00:00.000Z', 'future_timestamp'],
     ])('at %s as %s', async (redeemedAt, anomalyReason) => {
         await redeemTasting(redeemedAt);

@@ -78,6 +78,7 @@ describe('POST /reviews', () => {
 
     it.each([
         ['1,000 emoji', '🥐'.repeat(1000)],
+        ['a NUL character', 'before\0after'],
         ['SQL and HTML', `'); DROP TABLE reviews; -- <b>\\?:id</b>`],
     ])('stores %s unchanged', async (_description, text) => {
         expect((await createReview({text})).text).toBe(text);

@@ -54,6 +54,13 @@ describe('TourEditor.createTour', () => {
         expect(stops[29].heritage.story).toEqual(text);
     });
 
+    it('stores a NUL character, quotes and a backslash in a JSON column unchanged', async () => {
+        const title = {en: 'before\0after', fr: '"l\'été" \\ :id ?'};
+        const {id} = await server.createTour({title});
+
+        expect((await server.services.tourEditor.getTour(id)).title).toEqual(title);
+    });
+
     it('saves an incomplete draft', async () => {
         const tour = await server.createTour({
             status: 'draft',
