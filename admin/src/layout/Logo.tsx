@@ -6,7 +6,6 @@ import markUrl from '../../../assets/artwork/mark.svg';
 export function Logo({size}: {size: number}): ReactElement {
     return (
         <Stack direction="row" spacing={1} sx={{alignItems: 'center'}}>
-            <link rel="icon" href={markUrl} />
             <img src={markUrl} alt="" width={size} height={size} />
             <Typography variant="h1" component="span" sx={{fontSize: size * 0.62}}>
                 Miette
