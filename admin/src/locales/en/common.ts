@@ -1,3 +1,5 @@
+import {ALLERGEN_NAMES} from '@miette/domain';
+
 export const common = {
     common: {
         back: 'Back',
@@ -110,20 +112,5 @@ export const common = {
         addAudio: 'Add audio',
         removeAudio: 'Remove audio',
     },
-    allergens: {
-        gluten: 'Gluten',
-        crustaceans: 'Crustaceans',
-        eggs: 'Eggs',
-        fish: 'Fish',
-        peanuts: 'Peanuts',
-        soybeans: 'Soya',
-        milk: 'Milk',
-        nuts: 'Tree nuts',
-        celery: 'Celery',
-        mustard: 'Mustard',
-        sesame: 'Sesame',
-        sulphites: 'Sulphites',
-        lupin: 'Lupin',
-        molluscs: 'Molluscs',
-    },
+    allergens: ALLERGEN_NAMES.en,
 };

@@ -1,3 +1,5 @@
+import {ALLERGEN_NAMES} from '@miette/domain';
+
 export const common = {
     common: {
         back: 'Retour',
@@ -112,20 +114,5 @@ export const common = {
         addAudio: 'Ajouter l’audio',
         removeAudio: 'Retirer l’audio',
     },
-    allergens: {
-        gluten: 'Gluten',
-        crustaceans: 'Crustacés',
-        eggs: 'Œufs',
-        fish: 'Poisson',
-        peanuts: 'Arachides',
-        soybeans: 'Soja',
-        milk: 'Lait',
-        nuts: 'Fruits à coque',
-        celery: 'Céleri',
-        mustard: 'Moutarde',
-        sesame: 'Sésame',
-        sulphites: 'Sulfites',
-        lupin: 'Lupin',
-        molluscs: 'Mollusques',
-    },
+    allergens: ALLERGEN_NAMES.fr,
 };
