@@ -2,7 +2,7 @@ import {AvailabilityEntity} from '../src/entities';
 import * as references from '../src/modules/bookings/bookingReference';
 import {runInParallel} from './support/builders';
 import {setUpTestServer} from './support/TestServer';
-import {MS_PER_MINUTE} from './support/time';
+import {MS_PER_MINUTE, waitUntil} from './support/time';
 
 const server = setUpTestServer();
 let customer;
@@ -17,6 +17,16 @@ function listStoredBookings() {
 
 function listPaymentIntents(bookingId) {
     return server.stripeFake.account.listPaymentIntents().filter(({metadata}) => metadata.bookingId === bookingId);
+}
+
+/** Without this barrier, the first request stores its PaymentIntent before any other request reaches Stripe. */
+function delayIntentCreation(expectedCallCount) {
+    const {stripeGateway} = server.services;
+    const createPaymentIntent = stripeGateway.createPaymentIntent.bind(stripeGateway);
+    const spy = jest.spyOn(stripeGateway, 'createPaymentIntent').mockImplementation(async booking => {
+        await waitUntil(() => spy.mock.calls.length >= expectedCallCount);
+        return createPaymentIntent(booking);
+    });
 }
 
 describe('POST /bookings', () => {
@@ -98,6 +108,8 @@ describe('POST /bookings', () => {
     });
 
     it('gives 50 parallel identical requests one booking and one PaymentIntent', async () => {
+        delayIntentCreation(50);
+
         const responses = await runInParallel(50, () => customer.requestBooking({}, 'double-tap'));
 
         const {booking, paymentClientSecret} = responses[0].body;
