@@ -7,7 +7,6 @@ export const polylineSchema = z.array(z.tuple([latitudeSchema, longitudeSchema])
 export type Polyline = z.infer<typeof polylineSchema>;
 
 export const routePathSchema = z.object({tourId: idSchema, polyline: polylineSchema});
-export type RoutePath = z.infer<typeof routePathSchema>;
 
 /** `url` is percent-encoded and relative to the API's address; `sha256` is lower-case hexadecimal. */
 export const manifestFileSchema = z.object({url: z.string(), sizeBytes: z.int(), sha256: z.string()});
