@@ -98,6 +98,7 @@ export const tour = {
         position: 'Question {{position}} of {{total}}',
         correct: 'Correct!',
         incorrect: 'Not quite. The answer is: {{answer}}',
+        answer: 'Answer: {{answer}}',
         next: 'Next question',
         showScore: 'See my score',
         perfectScore: 'Full marks. Nothing gets past you!',

@@ -14,7 +14,7 @@ export const myTours: typeof en.myTours = {
     statuses: {
         pending_payment: 'Paiement en attente',
         confirmed: 'Confirmée',
-        started: 'Commencée',
+        started: 'En cours',
         completed: 'Terminée',
         expired: 'Expirée',
         cancelled: 'Annulée',

@@ -50,7 +50,7 @@ function BookingCardView({booking, now, isFeatured}: BookingCardProps): ReactEle
                 )}
                 <View style={styles.statuses}>
                     <BookingStatusBadge status={status} />
-                    {booking.syncState === 'local' && <SyncStatus syncState="local" />}
+                    {(isFeatured || booking.syncState === 'local') && <SyncStatus syncState={booking.syncState} />}
                     {status === 'confirmed' && booking.fileState === 'verified' && (
                         <IconText icon="download-circle-outline" variant="caption" color={colors.secondaryText}>
                             {t('myTours.download.ready')}

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BookingAddresses} from '../../components/BookingAddresses';
+import {BookingFacts} from '../../components/BookingFacts';
 import {BookingGate} from '../../components/BookingGate';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DownloadStatus} from '../../components/DownloadStatus';
-import {IconText} from '../../components/IconText';
 import {OwnReviewCard} from '../../components/OwnReviewCard';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -33,19 +33,14 @@ import {BookingNotices} from './BookingNotices';
 import {BookingStatusBadge} from './BookingStatusBadge';
 
 function BookingHeading({booking, status}: {booking: LocalBooking; status: BookingStatus}): ReactElement {
-    const {t} = useTranslation();
     const locale = useLocale();
-    const {formatLongDate} = useFormatters();
-    const {openTime, closeTime, city, title} = booking.tour;
     return (
         <View style={styles.heading}>
             <BookingStatusBadge status={status} />
             <AppText variant="display" role="heading">
-                {title[locale]}
+                {booking.tour.title[locale]}
             </AppText>
-            <IconText icon="calendar-outline">{formatLongDate(booking.date)}</IconText>
-            <IconText icon="clock-outline">{t('common.openingWindow', {openTime, closeTime, city})}</IconText>
-            <IconText icon="account-multiple-outline">{t('common.people', {count: booking.partySize})}</IconText>
+            <BookingFacts booking={booking} />
         </View>
     );
 }

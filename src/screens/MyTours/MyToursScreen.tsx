@@ -23,13 +23,13 @@ import {useBookingPages} from './useBookingPages';
 const INITIAL_ROW_COUNT = 9;
 
 /** A row without a `booking` is its section's heading. */
-interface ListRow {
+interface BookingListRow {
     id: string;
     section: BookingSection;
     booking?: LocalBooking;
 }
 
-function createRows(bookings: LocalBooking[], now: Date): ListRow[] {
+function createRows(bookings: LocalBooking[], now: Date): BookingListRow[] {
     return groupBookings(bookings, now).flatMap(({section, bookings: members}) => [
         {id: section, section},
         ...members.map(booking => ({id: booking.id, section, booking})),
@@ -57,7 +57,7 @@ function BookingList(): ReactElement {
     const pages = useBookingPages(rows.length);
     const isUnauthorized = hasErrorCode(pages.error, 'unauthorized');
 
-    function renderRow({section, booking}: ListRow): ReactElement {
+    function renderRow({section, booking}: BookingListRow): ReactElement {
         return booking ? (
             <BookingCard booking={booking} now={now} isFeatured={section === 'current'} />
         ) : (

@@ -1,4 +1,4 @@
-import {getStopOpeningState, listAllergens, type LocalizedText} from '@miette/domain';
+import {findStopProgress, getStopOpeningState, listAllergens, type LocalizedText} from '@miette/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -37,7 +37,7 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
     const now = useNow();
     const {backgroundTasks, progress, tourFiles} = useServices();
     // At a large text size, pinned redeem controls would cover most of a small screen.
-    const isActionInline = useHasLargeText() && stop.type === 'food';
+    const isActionInline = useHasLargeText() && stop.type === 'food' && !findStopProgress(booking.progress, stop.id);
     const {timezone} = booking.tour;
     const photos = stop.photoUrls.map(url => ({
         url: tourFiles.resolveMediaUrl(booking, url),

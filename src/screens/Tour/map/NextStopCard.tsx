@@ -69,8 +69,23 @@ export function NextStopCard({booking, content, stop, routeIndex, onOpenStop}: N
     useAnnouncement(hasArrived ? t('tour.map.arrived') : null);
 
     const openLabel = hasArrived ? t(`tour.map.arrivalActions.${stop.type}`) : t('tour.map.open');
+    const finishButton = canReviewBooking(booking) && (
+        <Button
+            variant="outline"
+            label={t('tour.map.finish')}
+            onPress={() => pushScreen('Tour/Complete', {bookingId: booking.id})}
+        />
+    );
+    const action = (
+        <View style={styles.actions}>
+            {!hasLargeText && finishButton && <View style={styles.action}>{finishButton}</View>}
+            <View style={styles.action}>
+                <Button label={openLabel} onPress={() => onOpenStop(stop)} />
+            </View>
+        </View>
+    );
     return (
-        <MapPanel syncState={booking.syncState} action={<Button label={openLabel} onPress={() => onOpenStop(stop)} />}>
+        <MapPanel syncState={booking.syncState} action={action}>
             <View style={styles.row}>
                 {!hasLargeText && (
                     <Photo url={photoUrl ? tourFiles.resolveMediaUrl(booking, photoUrl) : null} style={styles.photo} />
@@ -99,20 +114,15 @@ export function NextStopCard({booking, content, stop, routeIndex, onOpenStop}: N
                     onPress={() => backgroundTasks.trackTask(adapters.locationProvider.openSettings())}
                 />
             )}
-            {canReviewBooking(booking) && (
-                <Button
-                    variant="outline"
-                    icon="flag-checkered"
-                    label={t('tour.map.finish')}
-                    onPress={() => pushScreen('Tour/Complete', {bookingId: booking.id})}
-                />
-            )}
+            {hasLargeText && finishButton}
         </MapPanel>
     );
 }
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.md},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    action: {flexGrow: 1, maxWidth: '100%'},
     photo: {width: 72, height: 72, borderRadius: radii.control},
     text: {flex: 1, justifyContent: 'center', gap: spacing.xs},
 });

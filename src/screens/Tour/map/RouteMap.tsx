@@ -29,7 +29,7 @@ function RouteMapView({booking, content, routeIndex, nextStop, onOpenStop}: Rout
         () => (nextStop ? getLegPolyline(routeIndex, stops.indexOf(nextStop)) : []),
         [nextStop, routeIndex, stops],
     );
-    const {cameraPoints, recentreMap, refitCamera, showWholeRoute} = useMapCamera(route.polyline, currentLeg, nextStop);
+    const {cameraPoints, recentreMap, refitCamera, showWholeRoute} = useMapCamera(content, currentLeg, nextStop);
 
     function createMarker(stop: Stop): MapMarker {
         const isDone = findStopProgress(booking.progress, stop.id) !== null;

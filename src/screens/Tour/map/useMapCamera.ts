@@ -1,6 +1,10 @@
-import type {Polyline, Stop} from '@miette/domain';
+import type {Polyline, Stop, TourContent} from '@miette/domain';
 import {useMemo, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useServices} from '../../../hooks/useServices';
+
+/** In a shorter window, the pins of the whole route overlap, so the overview has only the first two stops. */
+const MIN_OVERVIEW_HEIGHT = 640;
 
 interface MapCamera {
     cameraPoints: Polyline;
@@ -11,15 +15,19 @@ interface MapCamera {
     refitCamera(): void;
 }
 
-/** Frames the leg to `nextStop`, or the whole `route` without one, until a button asks for something else. */
-export function useMapCamera(route: Polyline, currentLeg: Polyline, nextStop: Stop | null): MapCamera {
+/** Frames the leg to `nextStop`, or the whole route without one, until a button asks for something else. */
+export function useMapCamera(content: TourContent, currentLeg: Polyline, nextStop: Stop | null): MapCamera {
     const {positionSource} = useServices().location;
+    const route = content.route.polyline;
     const defaultPoints = useMemo<Polyline>(
         () => (nextStop ? [...currentLeg, [nextStop.lat, nextStop.lng]] : route),
         [currentLeg, nextStop, route],
     );
-    // An override lasts until the next stop changes. The tour begins with one, as an overview.
-    const [override, setOverride] = useState(nextStop?.order === 1 ? {defaultPoints, points: route} : null);
+    const {height, fontScale} = useWindowDimensions();
+    const overviewPoints: Polyline =
+        height / fontScale >= MIN_OVERVIEW_HEIGHT ? route : content.stops.slice(0, 2).map(({lat, lng}) => [lat, lng]);
+    // An override lasts until the next stop changes. No leg leads to the first stop, so it gets an overview.
+    const [override, setOverride] = useState(nextStop?.order === 1 ? {defaultPoints, points: overviewPoints} : null);
     const cameraPoints = override?.defaultPoints === defaultPoints ? override.points : defaultPoints;
     // The map moves only when the array's identity changes.
     const framePoints = (points: Polyline): void => setOverride({defaultPoints, points: [...points]});

@@ -24,7 +24,7 @@ export function QuizScore({
             marker: isCorrect ? 'check' : 'close',
             tone: isCorrect ? 'success' : 'error',
             title: prompt[locale],
-            subtitle: choices[correctIndex][locale],
+            subtitle: t('tour.quiz.answer', {answer: choices[correctIndex][locale]}),
         };
     });
     useAnnouncement(title);

@@ -8,7 +8,6 @@ import {Button} from '../../../components/Button';
 import {AnnouncedNotice, ErrorNotice} from '../../../components/Notice';
 import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useServices} from '../../../hooks/useServices';
-import {colors} from '../../../styles/theme';
 import {formatAllergens} from '../../../utils/formatAllergens';
 import type {StopProps} from '../TourGate';
 import {SwipeControl} from './SwipeControl';
