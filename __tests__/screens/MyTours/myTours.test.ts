@@ -1,5 +1,5 @@
 import {PAGE_SIZE, type Booking} from '@miette/domain';
-import {waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {
     createCustomer,
@@ -11,10 +11,11 @@ import {
 } from '../../support/customers';
 import type {FakePhone} from '../../support/FakePhone';
 import {killServices, launchServices} from '../../support/launchServices';
-import {createErrorHandler, interceptRequests} from '../../support/networkFaults';
+import {createErrorHandler, dropRequest, interceptRequests} from '../../support/networkFaults';
 import {findLabel, findRole, findText, getVisibleScreen, pressButton, scrollToListEnd} from '../../support/renderApp';
+import {signInWithCode} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
-import {launchMyTours} from '../../support/walkActions';
+import {launchMyTours, queryButton} from '../../support/walkActions';
 
 const server = setUpTestServer();
 
@@ -118,6 +119,17 @@ describe('My Tours', () => {
         expect(await findText('Flavours of the Marais')).toBeOnTheScreen();
     });
 
+    it('removes the banner when the customer signs in again', async () => {
+        const {api, email, phone} = await createDownloadedBooking(server);
+        await api.revokeSession();
+        const services = await launchMyTours(phone);
+        await findText(/^Sign in again to sync/);
+
+        await act(() => signInWithCode(server, services, email));
+
+        await waitFor(() => expect(queryButton('Sign in')).not.toBeOnTheScreen());
+    });
+
     it('moves a tour to Past when closesAt passes on screen', async () => {
         const {phone} = await createStartedBooking(server);
         await launchMyTours(phone);
@@ -138,13 +150,25 @@ describe('My Tours with 500 bookings', () => {
         killServices(phone);
         const services = await launchMyTours(phone);
         await findRole('heading', 'Past');
-        return {services, requestedOffsets};
+        return {phone, services, requestedOffsets};
     }
 
     it('renders only the first rows', async () => {
         await launchWithStoredBookings(500);
 
         expect(getVisibleScreen().getAllByText('Expired')).toHaveLength(8);
+    });
+
+    it('retries a page that has failed', async () => {
+        const {phone, services} = await launchWithStoredBookings(20);
+        const removeFault = interceptRequests(phone, 'cursor=', dropRequest);
+        await scrollToListEnd();
+        await findRole('alert', /can’t reach Miette/);
+
+        removeFault();
+        await pressButton('Try again');
+
+        await waitFor(() => expect(services.bookingStore.listBookings()).toHaveLength(40));
     });
 
     it.each([

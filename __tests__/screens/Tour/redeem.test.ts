@@ -1,6 +1,7 @@
 import {act, fireEvent, waitFor, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {AppError} from '../../../src/utils/AppError';
+import {refundBooking} from '../../support/backOffice';
 import {createCustomer, createStartedBooking, type BookingOptions} from '../../support/customers';
 import {launchServices} from '../../support/launchServices';
 import {findRole, findText, getVisibleScreen, pressButton, pressTopBarButton} from '../../support/renderApp';
@@ -13,6 +14,7 @@ import {
     launchStop,
     queryButton,
     scanSticker,
+    setFontScale,
     swipeToRedeem,
 } from '../../support/walkActions';
 
@@ -94,6 +96,16 @@ describe('swipe', () => {
         await findRole('img', 'Valid voucher');
         expect(phone.shownDialogs).toMatchObject([{title: 'Redeem this tasting?'}]);
         expect(listProgress()).toMatchObject([{method: 'swipe'}]);
+    });
+
+    it('redeems at 200% text, where the control scrolls with the stop', async () => {
+        setFontScale(2);
+        await launchBakery();
+
+        await swipeToRedeem();
+        await pressButton('Done');
+
+        expect(await findRole('progressbar', '1 of 4 stops')).toBeOnTheScreen();
     });
 
     it('asks before redeeming at a shop that is closed', async () => {
@@ -272,6 +284,17 @@ describe('Voucher', () => {
         await swipeToRedeem();
 
         expect(await findText(/^Réaffiché · validé il y a 3\smin$/)).toBeOnTheScreen();
+    });
+
+    it('stays open when sync reports a refund', async () => {
+        const {booking, bookingId, services} = await launchBakery();
+        await act(() => services.backgroundTasks.waitUntilIdle());
+        await refundBooking(server, booking);
+
+        await swipeToRedeem();
+
+        await waitFor(() => expect(services.bookingStore.getBooking(bookingId).status).toBe('cancelled'));
+        expect(getStaffBlock()).toHaveTextContent(/Un croissant au beurre/);
     });
 
     it('is withdrawn when its user signs out', async () => {

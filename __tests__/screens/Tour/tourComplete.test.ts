@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {sendOperatorRequest} from '../../support/backOffice';
+import {refundBooking, sendOperatorRequest} from '../../support/backOffice';
 import {findLabel, findRole, findText, getVisibleScreen, pressButton} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
 import {
@@ -90,6 +90,20 @@ describe('review', () => {
         await setNetworkMode(phone, 'online');
 
         expect(await findText('Pending')).toBeOnTheScreen();
+    });
+
+    it('keeps its text when the server refuses it after a refund', async () => {
+        const {phone, booking} = await launchReviewForm();
+        await setNetworkMode(phone, 'offline');
+        await fillReview('Lovely.');
+        await pressButton('Submit review');
+        await findText('Waiting to send');
+
+        await refundBooking(server, booking);
+        await setNetworkMode(phone, 'online');
+
+        expect(await findText('Not sent')).toBeOnTheScreen();
+        expect(await findText('Lovely.')).toBeOnTheScreen();
     });
 
     it('shows its author a rejection with the reason, and allows no second review', async () => {
