@@ -1,4 +1,5 @@
 import {allergenDeclarationSchema, dateSchema, emailSchema, reviewRequestSchema, signInCodeSchema} from '../../src';
+import {dateRangeSchema} from '../../src/operator';
 
 describe('emailSchema', () => {
     it('trims and lower-cases an address', () => {
@@ -31,5 +32,13 @@ describe('review text', () => {
 describe('allergenDeclarationSchema', () => {
     it('rejects empty lists in place of "none"', () => {
         expect(allergenDeclarationSchema.safeParse({contains: [], mayContain: []}).success).toBe(false);
+    });
+});
+
+describe('dateRangeSchema', () => {
+    it('names an empty startDate', () => {
+        const {error} = dateRangeSchema.safeParse({startDate: '', endDate: '2027-08-01'});
+
+        expect(error.issues).toMatchObject([{path: ['startDate']}]);
     });
 });

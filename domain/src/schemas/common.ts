@@ -12,8 +12,8 @@ export const idSchema = z.uuid();
 const isSupportedYear = (value: string): boolean => value >= '2000' && value < '3000';
 const YEAR_MESSAGE = 'must have a year from 2000 to 2999';
 
-/** `YYYY-MM-DD` in the tour's time zone. */
-export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_MESSAGE);
+/** `YYYY-MM-DD` in the tour's time zone. `abort` keeps a malformed date from the refinements of an enclosing schema. */
+export const dateSchema = z.iso.date({abort: true}).refine(isSupportedYear, YEAR_MESSAGE);
 
 /** An instant in UTC, as `Date.prototype.toISOString` writes it. */
 export const timestampSchema = z.iso
