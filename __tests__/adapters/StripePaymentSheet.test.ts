@@ -1,5 +1,6 @@
 import {handleURLCallback, initPaymentSheet, initStripe, presentPaymentSheet} from '@stripe/stripe-react-native';
 import {Linking} from 'react-native';
+import {modalPresentationMutex} from '../../src/adapters/native/modalPresentationMutex';
 import {StripePaymentSheet} from '../../src/adapters/native/StripePaymentSheet';
 
 jest.mock('@stripe/stripe-react-native', () => ({
@@ -62,6 +63,18 @@ describe('StripePaymentSheet', () => {
         presentPaymentSheet.mockResolvedValueOnce(result);
 
         expect(await presentPayment()).toBe(expected);
+    });
+
+    it('presents the sheet only after a modal has finished appearing', async () => {
+        const finishPresentation = await modalPresentationMutex.acquire();
+
+        const payment = presentPayment();
+        await new Promise(setImmediate);
+        const callCountWhileAppearing = presentPaymentSheet.mock.calls.length;
+        finishPresentation();
+
+        expect(callCountWhileAppearing).toBe(0);
+        expect(await payment).toBe('succeeded');
     });
 
     it('fails without presenting when the setup fails', async () => {

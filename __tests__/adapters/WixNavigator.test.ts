@@ -1,3 +1,6 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {createElement} from 'react';
+import {Text} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {WixNavigator} from '../../src/adapters/native/WixNavigator';
 
@@ -5,6 +8,7 @@ jest.mock('react-native-navigation', () => {
     const events = {
         registerAppLaunchedListener: jest.fn(),
         registerComponentListener: jest.fn(),
+        registerModalDismissedListener: jest.fn(),
         registerNavigationButtonPressedListener: jest.fn(),
     };
     return {
@@ -14,8 +18,10 @@ jest.mock('react-native-navigation', () => {
             dismissModal: jest.fn(),
             mergeOptions: jest.fn(),
             push: jest.fn(),
+            registerComponent: jest.fn(),
             setDefaultOptions: jest.fn(),
             setRoot: jest.fn(),
+            setStackRoot: jest.fn(),
             showModal: jest.fn(),
         },
     };
@@ -30,7 +36,30 @@ const LABELS = {
 let navigator;
 
 const pushAboutScreen = () => navigator.pushScreen('profile', 'Profile/About', {});
-const getModalOptions = () => Navigation.showModal.mock.lastCall[0].stack.children[0].component.options;
+const getModalStack = () => Navigation.showModal.mock.lastCall[0].stack;
+const getModalComponent = () => getModalStack().children[0].component;
+const getModalOptions = () => getModalComponent().options;
+const flushPromises = () => new Promise(setImmediate);
+
+function emitModalDismissed(componentId) {
+    return act(async () => Navigation.events().registerModalDismissedListener.mock.lastCall[0]({componentId}));
+}
+
+/** Returns a function that ends the presentation. */
+async function startPaymentPresentation() {
+    let finishPresentation;
+    Navigation.showModal.mockReturnValueOnce(new Promise(resolve => (finishPresentation = resolve)));
+    void navigator.showModal('Booking/Payment', {});
+    await flushPromises();
+    return finishPresentation;
+}
+
+async function renderSignInModal() {
+    navigator.registerScreen('SignIn/Form', () => () => createElement(Text, null, 'Sign in'));
+    await navigator.showModal('SignIn/Form', {});
+    const [, loadComponent] = Navigation.registerComponent.mock.lastCall;
+    render(createElement(loadComponent(), getModalComponent().passProps));
+}
 
 function pressTopBarButton(buttonId) {
     Navigation.events().registerNavigationButtonPressedListener.mock.lastCall[0]({buttonId, componentId: 'modal'});
@@ -38,6 +67,7 @@ function pressTopBarButton(buttonId) {
 
 beforeEach(() => {
     jest.resetAllMocks();
+    Navigation.events().registerModalDismissedListener.mockReturnValue({remove: jest.fn()});
     navigator = new WixNavigator();
     navigator.subscribeToLaunch(jest.fn());
 });
@@ -66,6 +96,60 @@ describe('WixNavigator', () => {
         await pushAboutScreen();
 
         expect(Navigation.push).toHaveBeenCalledTimes(2);
+    });
+
+    it('replaces a stack once for a double tap', async () => {
+        const openStop = () => navigator.replaceStack('stops', 'Tour/StopDetail', {});
+
+        await Promise.all([openStop(), openStop()]);
+
+        expect(Navigation.setStackRoot).toHaveBeenCalledTimes(1);
+    });
+
+    it('shows a modal only after the previous one has finished appearing', async () => {
+        const finishPresentation = await startPaymentPresentation();
+
+        const signInPresentation = navigator.showModal('SignIn/Form', {});
+        await flushPromises();
+        const screenIdWhileAppearing = getModalComponent().name;
+        finishPresentation();
+        await signInPresentation;
+
+        expect([screenIdWhileAppearing, getModalComponent().name]).toEqual(['Booking/Payment', 'SignIn/Form']);
+    });
+
+    it('shows a modal again after it was dismissed before it had rendered', async () => {
+        await startPaymentPresentation();
+        await emitModalDismissed(getModalStack().id);
+
+        await navigator.showModal('Booking/Payment', {});
+
+        expect(Navigation.showModal).toHaveBeenCalledTimes(2);
+    });
+
+    it('shows a modal after a relaunch although an earlier presentation never settled', async () => {
+        await startPaymentPresentation();
+        await navigator.showTabs(LABELS);
+
+        await navigator.showModal('SignIn/Form', {});
+
+        expect(getModalComponent().name).toBe('SignIn/Form');
+    });
+
+    it('unmounts the screen of a dismissed modal while its root stays mounted', async () => {
+        await renderSignInModal();
+
+        await emitModalDismissed(getModalStack().id);
+
+        expect(screen.queryByText('Sign in')).toBeNull();
+    });
+
+    it('keeps the screen of a modal mounted when another modal is dismissed', async () => {
+        await renderSignInModal();
+
+        await emitModalDismissed('otherModal');
+
+        expect(screen.getByText('Sign in')).toBeOnTheScreen();
     });
 
     it('dismisses a modal once for a double tap on its close button', () => {

@@ -10,6 +10,7 @@ import {Linking} from 'react-native';
 import {colors, radii} from '../../styles/theme';
 import type {CrashReporter} from '../CrashReporter';
 import type {PaymentOutcome, PaymentSheet} from '../PaymentSheet';
+import {modalPresentationMutex} from './modalPresentationMutex';
 
 /** Registered in Info.plist. On Android, Stripe's SDK registers a return URL of its own. */
 const RETURN_URL = 'fr.miette.app://stripe-redirect';
@@ -47,6 +48,8 @@ export class StripePaymentSheet implements PaymentSheet {
             return 'failed';
         }
 
+        // The Payment modal requests the sheet when it mounts, which is before it has appeared.
+        await modalPresentationMutex.waitForUnlock();
         const {error} = await presentPaymentSheet();
         if (!error) {
             return 'succeeded';

@@ -1,8 +1,11 @@
 import type {ComponentType} from 'react';
 import {Navigation} from 'react-native-navigation';
+import {v4 as createUuid} from 'uuid';
 import {TAB_IDS, type ScreenId, type ScreenParams, type TabId} from '../../definitions/screens';
 import type {ModalOptions, NavigationLabels, Navigator, ScreenInstanceProps} from '../Navigator';
 import type {Unsubscribe} from '../Unsubscribe';
+import {addUnmountOnDismissal, waitForDismissal} from './modalDismissal';
+import {modalPresentationMutex} from './modalPresentationMutex';
 import {
     BOTTOM_TABS_ID,
     CLOSE_BUTTON_ID,
@@ -21,7 +24,7 @@ export class WixNavigator implements Navigator {
         screenId: Id,
         loadComponent: () => ComponentType<ScreenInstanceProps<Id>>,
     ): void {
-        Navigation.registerComponent(screenId, loadComponent);
+        Navigation.registerComponent(screenId, () => addUnmountOnDismissal(loadComponent()));
     }
 
     subscribeToLaunch(listener: () => void): Unsubscribe {
@@ -48,6 +51,7 @@ export class WixNavigator implements Navigator {
         this.setButtonLabels(labels);
         // A command that was running when Android destroyed the previous activity never settles.
         this.pendingCommandKeys.clear();
+        modalPresentationMutex.release();
         await Navigation.setRoot(createTabsLayout(labels));
     }
 
@@ -67,18 +71,13 @@ export class WixNavigator implements Navigator {
     }
 
     pushScreen<Id extends ScreenId>(componentId: string, screenId: Id, params: ScreenParams[Id]): Promise<void> {
-        return this.runCommandOnce(screenId, () => Navigation.push(componentId, createScreenLayout(screenId, params)));
+        const layout = createScreenLayout(screenId, {params});
+        return this.runCommandOnce(screenId, () => Navigation.push(componentId, layout));
     }
 
-    async replaceStack<Id extends ScreenId>(
-        componentId: string,
-        screenId: Id,
-        params: ScreenParams[Id],
-    ): Promise<void> {
-        await Navigation.setStackRoot(
-            componentId,
-            createScreenLayout(screenId, params, createModalOptions(this.closeLabel)),
-        );
+    replaceStack<Id extends ScreenId>(componentId: string, screenId: Id, params: ScreenParams[Id]): Promise<void> {
+        const layout = createScreenLayout(screenId, {params}, createModalOptions(this.closeLabel));
+        return this.runCommandOnce(`${componentId}:${screenId}`, () => Navigation.setStackRoot(componentId, layout));
     }
 
     async popScreen(componentId: string): Promise<void> {
@@ -90,12 +89,21 @@ export class WixNavigator implements Navigator {
     }
 
     showModal<Id extends ScreenId>(screenId: Id, params: ScreenParams[Id], options?: ModalOptions): Promise<void> {
-        const layout = createScreenLayout(screenId, params, createModalOptions(this.closeLabel, options));
-        return this.runCommandOnce(screenId, () => Navigation.showModal({stack: {children: [layout]}}));
+        return this.runCommandOnce(screenId, () =>
+            modalPresentationMutex.runExclusive(() => this.presentModal(screenId, params, options)),
+        );
     }
 
     dismissModal(componentId: string): Promise<void> {
         return this.runCommandOnce(componentId, () => Navigation.dismissModal(componentId));
+    }
+
+    private async presentModal(screenId: ScreenId, params: object, options?: ModalOptions): Promise<void> {
+        const modalId = createUuid();
+        const dismissal = waitForDismissal(modalId);
+        const layout = createScreenLayout(screenId, {params, dismissal}, createModalOptions(this.closeLabel, options));
+        // On Android, the command never settles when the back button dismisses the modal before it has rendered.
+        await Promise.race([Navigation.showModal({stack: {id: modalId, children: [layout]}}), dismissal]);
     }
 
     private setButtonLabels(labels: NavigationLabels): void {
@@ -104,7 +112,7 @@ export class WixNavigator implements Navigator {
     }
 
     /** Ignores a double tap, which would otherwise open a screen twice, or reject for a modal that is already gone. */
-    private async runCommandOnce(commandKey: string, runCommand: () => Promise<string>): Promise<void> {
+    private async runCommandOnce(commandKey: string, runCommand: () => Promise<unknown>): Promise<void> {
         if (this.pendingCommandKeys.has(commandKey)) {
             return;
         }

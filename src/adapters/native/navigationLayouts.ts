@@ -75,8 +75,8 @@ export function createTabsLayout(labels: NavigationLabels): LayoutRoot {
 }
 
 /** Every screen but a tab's root hides the tabs, which leaves the bottom edge to its primary action. */
-export function createScreenLayout(screenId: ScreenId, params: object, options: Options = {}): Layout {
-    return {component: {name: screenId, passProps: {params}, options: {bottomTabs: {visible: false}, ...options}}};
+export function createScreenLayout(screenId: ScreenId, passProps: object, options: Options = {}): Layout {
+    return {component: {name: screenId, passProps, options: {bottomTabs: {visible: false}, ...options}}};
 }
 
 export function createModalOptions(closeLabel: string, {isFullScreen}: ModalOptions = {}): Options {
