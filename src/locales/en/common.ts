@@ -1,3 +1,5 @@
+import {ALLERGEN_NAMES} from '@miette/domain';
+
 export const common = {
     tabs: {explore: 'Explore', myTours: 'My Tours', blog: 'Blog', profile: 'Profile'},
     appName: 'Miette',
@@ -27,22 +29,7 @@ export const common = {
     offlineTitle: 'No connection',
     errorTitle: 'That didn’t work',
     stopTypes: {food: 'Tasting', heritage: 'Heritage', quiz: 'Quiz'},
-    allergens: {
-        gluten: 'Gluten',
-        crustaceans: 'Crustaceans',
-        eggs: 'Eggs',
-        fish: 'Fish',
-        peanuts: 'Peanuts',
-        soybeans: 'Soya',
-        milk: 'Milk',
-        nuts: 'Tree nuts',
-        celery: 'Celery',
-        mustard: 'Mustard',
-        sesame: 'Sesame',
-        sulphites: 'Sulphites',
-        lupin: 'Lupin',
-        molluscs: 'Molluscs',
-    },
+    allergens: ALLERGEN_NAMES.en,
     allergyWarning: 'Matches your allergies: {{allergens}}',
     reminder: {
         title: 'Your tour closes soon',

@@ -1,3 +1,4 @@
+import {ALLERGEN_NAMES} from '@miette/domain';
 import type {en} from '../en';
 
 export const common: typeof en.common = {
@@ -29,22 +30,7 @@ export const common: typeof en.common = {
     offlineTitle: 'Pas de connexion',
     errorTitle: 'Cela n’a pas fonctionné',
     stopTypes: {food: 'Dégustation', heritage: 'Patrimoine', quiz: 'Quiz'},
-    allergens: {
-        gluten: 'Gluten',
-        crustaceans: 'Crustacés',
-        eggs: 'Œufs',
-        fish: 'Poisson',
-        peanuts: 'Arachides',
-        soybeans: 'Soja',
-        milk: 'Lait',
-        nuts: 'Fruits à coque',
-        celery: 'Céleri',
-        mustard: 'Moutarde',
-        sesame: 'Sésame',
-        sulphites: 'Sulfites',
-        lupin: 'Lupin',
-        molluscs: 'Mollusques',
-    },
+    allergens: ALLERGEN_NAMES.fr,
     allergyWarning: 'Attention à vos allergies\u00a0: {{allergens}}',
     reminder: {
         title: 'Votre balade ferme bientôt',

@@ -64,7 +64,7 @@ export function PaymentScreen(params: ScreenParams['Booking/Payment']): ReactEle
         leave: {label: t(isFromForm ? 'booking.payment.backToForm' : 'common.close'), onPress: navigation.dismissModal},
     };
     return (
-        <Screen isCentred footer={action && <Button {...actions[action]} />}>
+        <Screen isCentred={!booking && status !== 'preparing'} footer={action && <Button {...actions[action]} />}>
             <Hero icon={icon} title={title} message={message} />
             {status === 'confirming' && hasErrorCode(error, 'unauthorized') && (
                 <ErrorNotice error={error} action={signInAction} />
