@@ -208,6 +208,15 @@ describe('prepareDeletion', () => {
         expect(bookings.map(({id}) => id)).toEqual([upcoming.bookingId]);
     });
 
+    it('includes the bookings after the first page', async () => {
+        const customer = await createCustomer(server);
+        const app = await launchServices(customer.phone);
+        interceptRequests(customer.phone, '/content', dropRequest);
+        await Promise.all(Array.from({length: 21}, () => createPaidBooking(server, {customer})));
+
+        expect(await app.account.prepareDeletion()).toHaveLength(21);
+    });
+
     it('rejects offline', async () => {
         const {app, phone} = await launchWithBooking(server);
         phone.network.setMode('offline');

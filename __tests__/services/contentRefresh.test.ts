@@ -70,6 +70,27 @@ describe('a replaced shop', () => {
         expect(getContent(app, bookingId)).toMatchObject({contentVersion: 2, stops});
         expect(phone.fileStore.canOpenUrl(photoUrl)).toBe(true);
     });
+
+    it('leaves no file missing when it was redeemed without a download', async () => {
+        const {app, bookingId, tourId, stops} = await launchWithOwnTour();
+        await app.downloads.removeDownload(bookingId);
+        await app.progress.redeemTasting(bookingId, stops[1].id, 'swipe');
+        await replaceBakery(server, tourId, 'Maison Perrine');
+
+        await app.downloads.downloadTour(bookingId);
+
+        expect(await app.tourFiles.listMissingFiles(getContent(app, bookingId))).toEqual([]);
+    });
+
+    it('cannot be redeemed after the refresh', async () => {
+        const {app, phone, bookingId, tourId, stops} = await launchWithOwnTour();
+        await replaceBakery(server, tourId, 'Maison Perrine');
+        await enterForeground(phone, app);
+
+        const redemption = app.progress.redeemTasting(bookingId, stops[1].id, 'nfc');
+
+        await expect(redemption).rejects.toMatchObject({code: 'not_found'});
+    });
 });
 
 describe('a changed list of stops', () => {

@@ -1,5 +1,5 @@
 import {listRedemptions, moveBooking, refundBooking} from '../support/backOffice';
-import {createCustomer} from '../support/customers';
+import {createCustomer, createPendingBooking} from '../support/customers';
 import {launchServices} from '../support/launchServices';
 import {dropResponse, holdNextResponse, interceptRequests} from '../support/networkFaults';
 import {
@@ -128,6 +128,19 @@ describe('two phones on one account', () => {
         await enterForeground(second.phone, second.app);
 
         expect(second.app.bookingStore.getBooking(bookingId).progress).toMatchObject([{stopId}]);
+    });
+});
+
+describe('a booking that is not paid within 30 minutes', () => {
+    it('becomes cancelled on the phone, although the list omits it', async () => {
+        const {phone, bookingId} = await createPendingBooking(server);
+        const app = await launchServices(phone);
+        await server.advanceClockTo('11:01');
+        await server.process.runJobs();
+
+        await enterForeground(phone, app);
+
+        expect(app.bookingStore.getBooking(bookingId).status).toBe('cancelled');
     });
 });
 

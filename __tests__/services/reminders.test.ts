@@ -1,8 +1,9 @@
 import type {Services} from '../../src/services/createServices';
 import {refundBooking} from '../support/backOffice';
+import {createCustomer, createPhone} from '../support/customers';
 import type {FakePhone} from '../support/FakePhone';
 import {launchServices} from '../support/launchServices';
-import {completeStops, launchWithBooking, launchWithStartedBooking} from '../support/serviceActions';
+import {completeStops, launchWithBooking, launchWithStartedBooking, signInWithCode} from '../support/serviceActions';
 import {setUpTestServer} from '../support/testServer';
 
 const server = setUpTestServer();
@@ -69,6 +70,16 @@ it('is scheduled again when the toggle is switched back on', async () => {
     await app.settings.updateSettings({reminderEnabled: true});
 
     expect(await listReminders(phone, app)).toHaveLength(1);
+});
+
+it('stays off on a new phone when the account has switched it off', async () => {
+    const {api, email} = await createCustomer(server);
+    await api.updateUser({reminderEnabled: false});
+    const app = await launchServices(createPhone(server));
+
+    await signInWithCode(server, app, email);
+
+    expect(app.settings.state.getState().reminderEnabled).toBe(false);
 });
 
 it('follows the language', async () => {

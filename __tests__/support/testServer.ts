@@ -49,6 +49,6 @@ export function setUpTestServer(options: SpawnOptions = {}) {
         server.process = await spawnServer({...options, environment: {JWT_SECRET, ...options.environment}});
     });
     beforeEach(() => server.advanceClockTo(TEST_START_TIME, 1));
-    afterAll(() => server.process.stopServer());
+    afterAll(() => server.process?.stopServer());
     return server;
 }

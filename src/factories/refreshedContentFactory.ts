@@ -1,4 +1,5 @@
 import type {Stop, TourContent} from '@miette/domain';
+import type {StoredContent} from '../entities/StoredContent';
 
 function hasStop(content: TourContent, stop: Stop): boolean {
     return content.stops.some(({id}) => id === stop.id);
@@ -9,7 +10,7 @@ function hasStop(content: TourContent, stop: Stop): boolean {
  * would lose its shop, and the replacement would offer the same tasting again.
  */
 export function createRefreshedContent(
-    previous: TourContent,
+    {content: previous, fileState}: StoredContent,
     latest: TourContent,
     doneStopIds: ReadonlySet<string>,
 ): TourContent {
@@ -23,9 +24,11 @@ export function createRefreshedContent(
         stops.splice(index, isReplaced ? 1 : 0, keptStop);
     }
     const keptUrls = keptStops.flatMap(stop => [...stop.photoUrls, ...Object.values(stop.audioUrl ?? {})]);
+    // Only the files of `latest` are downloaded, so a kept stop's files are listed only if the phone has them.
+    const keptFiles = fileState === 'verified' ? previous.media.filter(file => keptUrls.includes(file.url)) : [];
     return {
         ...latest,
         stops: stops.map((stop, index) => ({...stop, order: index + 1})),
-        media: [...latest.media, ...previous.media.filter(file => keptUrls.includes(file.url))],
+        media: [...latest.media, ...keptFiles],
     };
 }

@@ -1,5 +1,6 @@
 import {canAccessContent, type Booking} from '@miette/domain';
 import {replaceEqualDeep} from '@tanstack/react-query';
+import {Mutex} from 'async-mutex';
 import {In, type EntityManager} from 'typeorm';
 import {createStore} from 'zustand/vanilla';
 import {BookingProgressEntity} from '../entities/BookingProgress';
@@ -63,6 +64,8 @@ export async function writeBooking(manager: EntityManager, booking: Booking): Pr
 /** Holds the signed-in user's bookings in memory, exactly as SQLite last committed them. */
 export class BookingStore {
     readonly state = createStore<BookingStoreState>(() => ({isLoaded: false, bookingsById: {}}));
+    /** Lets concurrent callers share one read of every booking. */
+    private readonly loadMutex = new Mutex();
 
     constructor(
         private readonly database: Database,
@@ -85,13 +88,15 @@ export class BookingStore {
         this.state.setState(this.state.getInitialState());
     }
 
-    async loadBookings(): Promise<void> {
-        const userId = this.session.getUserId();
-        if (userId !== null && !this.state.getState().isLoaded) {
-            const bookingsById = await this.database.runTransaction(manager => readBookings(manager, userId));
-            this.session.assertSignedIn(userId);
-            this.state.setState({isLoaded: true, bookingsById});
-        }
+    loadBookings(): Promise<void> {
+        return this.loadMutex.runExclusive(async () => {
+            const userId = this.session.getUserId();
+            if (userId !== null && !this.state.getState().isLoaded) {
+                const bookingsById = await this.database.runTransaction(manager => readBookings(manager, userId));
+                this.session.assertSignedIn(userId);
+                this.state.setState({isLoaded: true, bookingsById});
+            }
+        });
     }
 
     /** Runs `writeRows` in a transaction and, once it has committed, publishes the bookings with `bookingIds`. */

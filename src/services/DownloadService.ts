@@ -40,7 +40,7 @@ async function writeContent(manager: EntityManager, row: StoredContent): Promise
         return;
     }
     const doneStopIds = new Set((await manager.findBy(StoredStopProgressEntity, key)).map(({stopId}) => stopId));
-    const content = previous ? createRefreshedContent(previous.content, row.content, doneStopIds) : row.content;
+    const content = previous ? createRefreshedContent(previous, row.content, doneStopIds) : row.content;
     await manager.save(StoredContentEntity, {...row, content});
 }
 
@@ -165,6 +165,7 @@ export class DownloadService {
             throw error;
         }
         setActivity(undefined);
+        this.retryTimer.resetBackoff();
         this.backgroundTasks.trackTask(this.deleteUnusedFiles());
     }
 

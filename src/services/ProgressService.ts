@@ -3,6 +3,7 @@ import type {EntityManager} from 'typeorm';
 import type {Clock} from '../adapters/Clock';
 import {BookingProgressEntity, type BookingProgress} from '../entities/BookingProgress';
 import type {LocalBooking} from '../entities/LocalBooking';
+import {StoredContentEntity} from '../entities/StoredContent';
 import {StoredStopProgressEntity} from '../entities/StoredStopProgress';
 import {AppError} from '../utils/AppError';
 import type {BackgroundTasks} from './BackgroundTasks';
@@ -10,6 +11,20 @@ import type {BookingStore} from './BookingStore';
 import type {DownloadService} from './DownloadService';
 import type {ReminderService} from './ReminderService';
 import type {SyncService} from './SyncService';
+
+async function assertStopIsTodo(manager: EntityManager, bookingId: string, stopId: string): Promise<void> {
+    if (await manager.existsBy(StoredStopProgressEntity, {bookingId, stopId})) {
+        throw new AppError('already_done', `Stop ${stopId} of booking ${bookingId} is already done`);
+    }
+    const storedContent = await manager.findOneBy(StoredContentEntity, {bookingId});
+    // Content is stored only after the server's progress, so without it a redeemed stop could count as todo.
+    if (!storedContent) {
+        throw new AppError('content_missing', `Booking ${bookingId} has no stored content`);
+    }
+    if (!storedContent.content.stops.some(({id}) => id === stopId)) {
+        throw new AppError('not_found', `Stop ${stopId} is no longer in the content of booking ${bookingId}`);
+    }
+}
 
 /** Records what the user does on the route. Each method resolves when SQLite has committed, and syncs afterwards. */
 export class ProgressService {
@@ -74,14 +89,8 @@ export class ProgressService {
         if (!canEditProgress(booking, now)) {
             throw new AppError('tour_not_open', `Booking ${bookingId} is read-only at ${completedAt}`);
         }
-        // Content is stored only after the server's progress, so without it a redeemed stop could count as todo.
-        if (!booking.content) {
-            throw new AppError('content_missing', `Booking ${bookingId} has no stored content`);
-        }
         await this.commitAndSync(booking, async manager => {
-            if (await manager.existsBy(StoredStopProgressEntity, {bookingId, stopId: result.stopId})) {
-                throw new AppError('already_done', `Stop ${result.stopId} of booking ${bookingId} is already done`);
-            }
+            await assertStopIsTodo(manager, bookingId, result.stopId);
             await manager.insert(StoredStopProgressEntity, {
                 ...result,
                 bookingId,
