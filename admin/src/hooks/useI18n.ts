@@ -1,9 +1,9 @@
 import {localeSchema, type Locale, type LocalizedText} from '@miette/domain';
-import type {Attendance} from '@miette/domain/operator';
+import {MAX_ROUTE_LENGTH_M, type Attendance} from '@miette/domain/operator';
 import {useMemo} from 'react';
 import {useLocaleState, useTranslate} from 'react-admin';
 import type {MessageKey} from '../locales/i18nProvider';
-import {MAX_ROUTE_GAP_M, MAX_ROUTE_LENGTH_M} from '../routeImport/limits';
+import {MAX_ROUTE_GAP_M} from '../routeImport/limits';
 import {CodedError} from '../utils/CodedError';
 import {createFormatters, type Formatters} from '../utils/formatters';
 

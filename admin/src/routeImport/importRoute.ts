@@ -1,9 +1,9 @@
 import {measureRouteLengthM, type Polyline} from '@miette/domain';
-import {MAX_ROUTE_POINT_COUNT} from '@miette/domain/operator';
+import {MAX_ROUTE_LENGTH_M, MAX_ROUTE_POINT_COUNT} from '@miette/domain/operator';
 import {chunk, isEqual, round} from 'es-toolkit';
 import simplify from 'simplify-js';
 import {CodedError} from '../utils/CodedError';
-import {MAX_ROUTE_GAP_M, MAX_ROUTE_LENGTH_M} from './limits';
+import {MAX_ROUTE_GAP_M} from './limits';
 import {readRouteLines} from './routeFile';
 
 /** About 10 cm. */

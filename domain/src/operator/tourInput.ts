@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {measureRouteLengthM} from '../rules/routeDistance';
 import {isKnownTimezone, MINUTES_PER_DAY} from '../rules/time';
 import {allergenDeclarationSchema} from '../schemas/allergen';
 import {createTextSchema, idSchema, latitudeSchema, longitudeSchema, timeSchema} from '../schemas/common';
@@ -15,6 +16,7 @@ export const MAX_STOP_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CHOICE_COUNT = 6;
 export const MAX_ROUTE_POINT_COUNT = 5000;
+export const MAX_ROUTE_LENGTH_M = 50_000;
 
 /** A draft may leave either language empty; publication requires both. */
 function createTranslationSchema(maxLength: number): z.ZodObject<{en: z.ZodString; fr: z.ZodString}> {
@@ -72,7 +74,12 @@ export const tourInputSchema = z.object({
     priceTiers: z.array(priceTierSchema).max(MAX_PARTY_SIZE),
     /** The tour's public photos. The first is the cover. */
     galleryIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
-    polyline: polylineSchema.max(MAX_ROUTE_POINT_COUNT),
+    polyline: polylineSchema
+        .max(MAX_ROUTE_POINT_COUNT, {abort: true})
+        .refine(
+            polyline => measureRouteLengthM(polyline) <= MAX_ROUTE_LENGTH_M,
+            `must be at most ${MAX_ROUTE_LENGTH_M} m long`,
+        ),
     stops: z.array(stopInputSchema).max(MAX_STOP_COUNT),
 });
 export type TourInput = z.infer<typeof tourInputSchema>;

@@ -36,6 +36,22 @@ describe('POST /operator/tours', () => {
         expect(tour.stops.map(stop => stop.stickerId)).toEqual([null, stickerId, stickerId, null]);
     });
 
+    it('refuses a route of more than 50 km', async () => {
+        const response = await createTour({
+            status: 'draft',
+            polyline: [
+                [48, 2],
+                [49, 2],
+            ],
+        });
+
+        expect(response.body).toEqual({code: 'invalid_input', message: 'polyline must be at most 50000 m long'});
+    });
+
+    it('returns 400 for a route with a malformed point', async () => {
+        expect((await createTour({status: 'draft', polyline: [[48, 2], null]})).status).toBe(400);
+    });
+
     it('names a field that is too long', async () => {
         const response = await createTour({title: {en: 'a'.repeat(121), fr: 'Titre'}});
 
