@@ -1,5 +1,5 @@
 import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {Dimensions, RefreshControl} from 'react-native';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {Navigation} from 'react-native-navigation';
 import {WixNavigator} from '../../src/adapters/native/WixNavigator';
@@ -42,6 +42,13 @@ async function stopRunningApp() {
     app.stopApp();
     phone.network.setMode(networkMode);
 }
+
+export function setFontScale(fontScale: number) {
+    Dimensions.set({window: {...Dimensions.get('window'), fontScale}});
+}
+
+// React Native's Jest preset has a fontScale of 2.
+beforeEach(() => setFontScale(1));
 
 // Responses, downloads and timers update the screens at any moment, so no act() call can wrap every update.
 beforeEach(() => {

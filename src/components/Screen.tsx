@@ -29,6 +29,7 @@ export function Screen({header, children, footer, isCentred, scrollRef, refreshC
     const ownScrollRef = useRef<ScrollView>(null);
     const scrollViewRef = scrollRef ?? ownScrollRef;
     const contentRef = useRef<View>(null);
+    const viewportHeight = useRef(Infinity);
     const bottomInset = useSafeAreaInsets().bottom;
     const bottomPadding = {paddingBottom: bottomInset + spacing.md};
     // A screen with a text field reaches the bottom of the window, so the difference in height is all above it.
@@ -36,12 +37,17 @@ export function Screen({header, children, footer, isCentred, scrollRef, refreshC
     // On Android, react-native-navigation resizes the screen for the keyboard, and the system follows the focus.
     const avoidsKeyboard = Platform.OS === 'ios';
 
-    function scrollToFocusedInput({nativeEvent: {layout}}: LayoutChangeEvent): void {
-        if (contentRef.current) {
+    function scrollToFocusedInput(): void {
+        if (avoidsKeyboard && contentRef.current) {
             TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y, _width, height) =>
-                scrollViewRef.current?.scrollTo({y: Math.max(y + height + spacing.xl - layout.height, 0)}),
+                scrollViewRef.current?.scrollTo({y: Math.max(y + height + spacing.xl - viewportHeight.current, 0)}),
             );
         }
+    }
+
+    function handleLayout(event: LayoutChangeEvent): void {
+        viewportHeight.current = event.nativeEvent.layout.height;
+        scrollToFocusedInput();
     }
 
     return (
@@ -56,8 +62,8 @@ export function Screen({header, children, footer, isCentred, scrollRef, refreshC
                 contentContainerStyle={isCentred && styles.centred}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}
-                onLayout={avoidsKeyboard ? scrollToFocusedInput : undefined}>
-                <View ref={contentRef}>
+                onLayout={handleLayout}>
+                <View ref={contentRef} onFocus={scrollToFocusedInput}>
                     {header}
                     <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
                 </View>

@@ -3,8 +3,8 @@ import {Divider} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {BookingFacts} from '../../components/BookingFacts';
 import {Card} from '../../components/Card';
-import {IconText} from '../../components/IconText';
 import {SummaryRow} from '../../components/SummaryRow';
 import {useFormatters} from '../../hooks/useLocale';
 import {spacing} from '../../styles/theme';
@@ -12,16 +12,13 @@ import {TourHeader} from './TourHeader';
 
 export function BookingSummary({booking}: {booking: Booking}): ReactElement {
     const {t} = useTranslation();
-    const {formatLongDate, formatPrice} = useFormatters();
-    const {openTime, closeTime, city} = booking.tour;
+    const {formatPrice} = useFormatters();
     const isPaid = booking.paidAt !== null;
     return (
         <Card>
             <TourHeader tour={booking.tour} />
             <Divider style={styles.divider} />
-            <IconText icon="calendar-outline">{formatLongDate(booking.date)}</IconText>
-            <IconText icon="clock-outline">{t('common.openingWindow', {openTime, closeTime, city})}</IconText>
-            <IconText icon="account-multiple-outline">{t('common.people', {count: booking.partySize})}</IconText>
+            <BookingFacts booking={booking} />
             <Divider style={styles.divider} />
             <SummaryRow
                 label={t(isPaid ? 'myTours.detail.amountPaid' : 'booking.total')}
