@@ -1,3 +1,4 @@
+import {BRAND_COLORS} from '@miette/domain';
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
@@ -7,7 +8,6 @@ const ICON_NAMES = ['explore', 'my-tours', 'blog', 'profile', 'close'];
 const ICON_SIZE = 24;
 const IN_APP_MARK_SIZE = 88;
 const LAUNCH_MARK_SIZE = 160;
-const PRIMARY_COLOR = '#8C2331';
 const SCALE_BY_SUFFIX = {'': 1, '@2x': 2, '@3x': 3};
 const SCALE_BY_DENSITY = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -30,7 +30,7 @@ async function renderMark(markSizePx: number, canvasSizePx: number, background =
 }
 
 function renderAppIcon(sizePx: number): Promise<Sharp> {
-    return renderMark(Math.round(sizePx * 0.8), sizePx, PRIMARY_COLOR);
+    return renderMark(Math.round(sizePx * 0.8), sizePx, BRAND_COLORS.primary);
 }
 
 async function writePng(image: Sharp, relativePath: string): Promise<void> {

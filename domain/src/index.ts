@@ -1,4 +1,5 @@
 export * from './allergenNames';
+export * from './brandColors';
 export * from './rules/allergens';
 export * from './rules/availability';
 export * from './rules/bookingList';

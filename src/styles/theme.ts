@@ -1,19 +1,9 @@
+import {BRAND_COLORS} from '@miette/domain';
 import {Platform, type TextStyle, type ViewStyle} from 'react-native';
 
 export const colors = {
-    background: '#FBF6EE',
-    card: '#FFFFFF',
-    border: '#E7DECF',
-    text: '#22201C',
-    secondaryText: '#6B6257',
-    primary: '#8C2331',
-    primaryTint: '#F7E7E6',
+    ...BRAND_COLORS,
     onPrimary: '#FFFFFF',
-    /** Too light for text. */
-    accent: '#E8B04B',
-    accentTint: '#FBEDCF',
-    valid: '#1F6B4A',
-    validTint: '#E2F0E8',
     disabled: '#E9E2D6',
     scrim: 'rgba(34, 32, 28, 0.72)',
 } as const;

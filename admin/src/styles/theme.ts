@@ -1,19 +1,9 @@
+import {BRAND_COLORS} from '@miette/domain';
 import {createTheme} from '@mui/material';
 
 export const colors = {
-    background: '#FBF6EE',
-    card: '#FFFFFF',
-    border: '#E7DECF',
-    text: '#22201C',
-    secondaryText: '#6B6257',
-    primary: '#8C2331',
-    primaryTint: '#F7E7E6',
-    /** Too light for text. */
-    accent: '#E8B04B',
-    accentTint: '#FBEDCF',
+    ...BRAND_COLORS,
     warningText: '#754C00',
-    valid: '#1F6B4A',
-    validTint: '#E2F0E8',
     error: '#B3261E',
     neutralTint: '#F0EAE0',
 } as const;

@@ -1,4 +1,4 @@
-import type {Locale, LocalizedText} from '@miette/domain';
+import {BRAND_COLORS, type Locale, type LocalizedText} from '@miette/domain';
 import escapeHtml from 'escape-html';
 
 export interface EmailDetail {
@@ -29,22 +29,23 @@ export interface RenderedEmail {
 const TAGLINE: LocalizedText = {en: 'Follow the crumbs', fr: 'Suivez les miettes'};
 const LABEL_SEPARATOR: LocalizedText = {en: ': ', fr: '\u00a0: '};
 
+const SANS_SERIF = 'font:16px/1.5 -apple-system,Roboto,Arial,sans-serif';
 const SERIF = 'font-family:Georgia,serif;font-weight:bold';
-const SECONDARY = 'color:#6B6257;font-size:14px';
-const CELL = 'padding:8px 0;border-top:2px dotted #E8B04B;vertical-align:top';
+const SECONDARY = `color:${BRAND_COLORS.secondaryText};font-size:14px`;
+const CELL = `padding:8px 0;border-top:2px dotted ${BRAND_COLORS.accent};vertical-align:top`;
 
 // E-mail clients ignore style sheets, so every style is inline.
 const STYLES = {
-    body: 'margin:0;padding:24px 16px;background:#FBF6EE;color:#22201C;font:16px/1.5 -apple-system,Roboto,Arial,sans-serif',
+    body: `margin:0;padding:24px 16px;background:${BRAND_COLORS.background};color:${BRAND_COLORS.text};${SANS_SERIF}`,
     column: 'max-width:520px;margin:0 auto',
-    brand: `margin:0 0 16px;text-align:center;color:#8C2331;font-size:32px;${SERIF}`,
-    card: 'padding:24px;border-radius:16px;background:#FFFFFF',
+    brand: `margin:0 0 16px;text-align:center;color:${BRAND_COLORS.primary};font-size:32px;${SERIF}`,
+    card: `padding:24px;border-radius:16px;background:${BRAND_COLORS.card}`,
     heading: `margin:0 0 16px;font-size:24px;line-height:1.25;${SERIF}`,
     paragraph: 'margin:0 0 16px',
-    highlight: 'margin:0 0 16px;padding:16px;border-radius:16px;background:#FBF6EE;text-align:center',
-    highlightValue: 'color:#8C2331;font-size:32px;font-weight:bold;letter-spacing:4px',
+    highlight: `margin:0 0 16px;padding:16px;border-radius:16px;background:${BRAND_COLORS.background};text-align:center`,
+    highlightValue: `color:${BRAND_COLORS.primary};font-size:32px;font-weight:bold;letter-spacing:4px`,
     table: 'width:100%;margin:0 0 8px;border-collapse:collapse',
-    label: `${CELL};padding-right:16px;color:#6B6257;text-align:left;font-weight:normal`,
+    label: `${CELL};padding-right:16px;color:${BRAND_COLORS.secondaryText};text-align:left;font-weight:normal`,
     value: `${CELL};text-align:right`,
     note: `margin:8px 0 0;${SECONDARY}`,
     tagline: `margin:16px 0 0;text-align:center;${SECONDARY}`,
