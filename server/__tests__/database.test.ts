@@ -70,6 +70,19 @@ describe('saving a tour', () => {
         expect(await server.queryRows('SELECT id FROM redemptions WHERE bookingId = ?', [booking.id])).toHaveLength(2);
     });
 
+    it('gives its new closeTime to a date change with which it deadlocks', async () => {
+        const operator = await server.signInOperator();
+        const releaseLocks = await holdLocks('SELECT id FROM stops WHERE id = ? FOR UPDATE', [tour.stops[2].id]);
+        const save = server.updateTour(tour, {closeTime: '19:00', ...changeStop(tour, 2, {address: '1 Rue Pavée'})});
+        await waitForRunningQuery(/^UPDATE `stops`/);
+        const dateChange = operator.post(`/operator/bookings/${booking.id}/date-changes`, {date: '2027-06-20'});
+        await waitForRunningQuery(/^UPDATE `bookings`/);
+
+        await Promise.all([releaseLocks(), save, dateChange]);
+
+        expect((await customer.getBooking(booking.id)).closesAt).toBe('2027-06-20T17:00:00.000Z');
+    });
+
     it('succeeds while a customer whom it must e-mail is being deleted', async () => {
         const commitDeletion = await holdLocks('DELETE FROM users WHERE id = ?', [customer.user.id]);
         const save = server.updateTour(tour, changeStop(tour, 1, {allergens: {contains: ['fish'], mayContain: []}}));

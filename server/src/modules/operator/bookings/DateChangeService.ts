@@ -3,6 +3,7 @@ import type {DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
+import {runTransaction} from '../../../database/queries';
 import {BookingChangeEntity, BookingEntity, TourEntity, type BookingRecord} from '../../../entities';
 import {lockBooking} from '../../bookings/bookingQueries';
 import {createAllergenEmail, describeBooking, type BookedTour} from '../../email/bookingEmails';
@@ -51,7 +52,7 @@ export class DateChangeService {
 
     /** Moves a booking to a bookable `date` and e-mails its customer. A repeated request changes nothing. */
     async changeDate(bookingId: string, date: string, changedBy: string): Promise<void> {
-        await this.dataSource.transaction(async manager => {
+        await runTransaction(this.dataSource, async manager => {
             const booking = await lockBooking(manager, {id: bookingId});
             if (!isBookingMovable(booking)) {
                 throw new ApiError('booking_not_movable', `booking ${bookingId} has the status ${booking.status}`);

@@ -10,6 +10,7 @@ import {
 } from '@miette/domain/operator';
 import {ApiError} from '../../../ApiError';
 import type {Services} from '../../../createServices';
+import {runTransaction} from '../../../database/queries';
 import {NO_CONTENT, type ApiServer} from '../../../http/ApiServer';
 import {serializeCreatedAt} from '../timestamps';
 import {BookingFinder} from './BookingFinder';
@@ -70,7 +71,7 @@ export function registerOperatorBookingRoutes(scope: ApiServer, {dataSource, clo
             },
         },
         async ({params, body, caller}, reply) => {
-            const refund = await dataSource.transaction(manager =>
+            const refund = await runTransaction(dataSource, manager =>
                 refunds.requestRefund(manager, {...body, bookingId: params.id, requestedBy: caller.user.email}),
             );
             if (refund.amountCents !== body.amountCents) {

@@ -11,7 +11,7 @@ import {uniq} from 'es-toolkit';
 import {In, MoreThanOrEqual, type DataSource} from 'typeorm';
 import {requireRecord} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
-import {FOR_UPDATE} from '../../../database/queries';
+import {FOR_UPDATE, runTransaction} from '../../../database/queries';
 import {AvailabilityEntity, ShopClosureEntity, ShopEntity, TourEntity} from '../../../entities';
 import {listScheduledStops} from '../../tours/stopQueries';
 import type {TourEditor} from '../../tours/TourEditor';
@@ -74,7 +74,7 @@ export class CalendarService {
 
     async changeShopOpening(shopId: string, change: OpeningChange): Promise<void> {
         const dates = listDates(change);
-        await this.dataSource.transaction(async manager => {
+        await runTransaction(this.dataSource, async manager => {
             requireRecord(await manager.findOne(ShopEntity, {where: {id: shopId}, lock: FOR_UPDATE}), `shop ${shopId}`);
             await manager.delete(ShopClosureEntity, {shopId, date: In(dates)});
             const closures = change.isOpen ? [] : dates.map(date => ({shopId, date}));

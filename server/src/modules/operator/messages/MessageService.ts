@@ -4,7 +4,7 @@ import {In, type DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {requireRecord} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
-import {FOR_UPDATE} from '../../../database/queries';
+import {FOR_UPDATE, runTransaction} from '../../../database/queries';
 import {ContactMessageEntity, MessageReplyEntity, UserEntity, type ContactMessageRecord} from '../../../entities';
 import type {Outbox} from '../../email/Outbox';
 import type {EmailContent} from '../../email/renderEmail';
@@ -48,7 +48,7 @@ export class MessageService {
 
     /** E-mails `body` to the customer and closes the message. A repeated request sends no second e-mail. */
     async sendReply(messageId: string, body: string, repliedBy: string): Promise<void> {
-        await this.dataSource.transaction(async manager => {
+        await runTransaction(this.dataSource, async manager => {
             const message = requireRecord(
                 await manager.findOne(ContactMessageEntity, {where: {id: messageId}, lock: FOR_UPDATE}),
                 `message ${messageId}`,

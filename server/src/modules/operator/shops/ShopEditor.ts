@@ -3,6 +3,7 @@ import type {DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
+import {runTransaction} from '../../../database/queries';
 import {ShopEntity, ShopNoticeEntity, StopEntity, type ShopRecord} from '../../../entities';
 import {getShop} from './shopQueries';
 
@@ -17,7 +18,7 @@ export class ShopEditor {
     }
 
     updateShop(id: string, input: ShopInput): Promise<ShopRecord> {
-        return this.dataSource.transaction(async manager => {
+        return runTransaction(this.dataSource, async manager => {
             const shop = await getShop(manager, id);
             if (input.email !== shop.email) {
                 // Without the record of what was sent, the job sends the current lists to the new address.

@@ -2,6 +2,7 @@ import {addDays, getLocalDate, getLocalTime} from '@miette/domain';
 import {isEqual, uniq} from 'es-toolkit';
 import {In, type DataSource} from 'typeorm';
 import type {Clock} from '../../../Clock';
+import {runTransaction} from '../../../database/queries';
 import {
     BookingEntity,
     ShopEntity,
@@ -94,7 +95,7 @@ export class ShopNoticeService {
 
     private async sendNotice(shop: ShopRecord, notice: ShopNotice): Promise<void> {
         const record = {shopId: shop.id, date: notice.date, entries: notice.entries, sentAt: this.clock.getNow()};
-        await this.dataSource.transaction(async manager => {
+        await runTransaction(this.dataSource, async manager => {
             await manager.upsert(ShopNoticeEntity, record, ['shopId', 'date']);
             await this.outbox.enqueueEmail(manager, shop.email, createShopNoticeEmail(notice));
         });

@@ -8,6 +8,7 @@ import {
     tourUpdateSchema,
 } from '@miette/domain/operator';
 import type {Services} from '../../../createServices';
+import {runTransaction} from '../../../database/queries';
 import {TourEntity} from '../../../entities';
 import {NO_CONTENT, type ApiServer} from '../../../http/ApiServer';
 import {createTourResponse} from '../../tours/tourResponse';
@@ -65,7 +66,7 @@ export function registerOperatorTourRoutes(scope: ApiServer, {dataSource, tourEd
         '/tours/:id',
         {schema: {summary: 'Delete a tour that was never booked', params: idParamsSchema, response: NO_CONTENT}},
         async ({params}, reply) => {
-            await dataSource.transaction(manager => deleteTour(manager, params.id));
+            await runTransaction(dataSource, manager => deleteTour(manager, params.id));
             return reply.code(204).send();
         },
     );
