@@ -158,4 +158,19 @@ describe('Start', () => {
         await waitFor(() => expect(getVisibleScreen().getAllByText('Connect once to load this tour')).toHaveLength(2));
         expect(bookingStore.getBooking(bookingId).status).toBe('confirmed');
     });
+
+    it('removes that message once the tour has been downloaded', async () => {
+        const {phone} = await createPaidBooking(server);
+        const removeFault = interceptRequests(phone, '/content', dropRequest);
+        await launchBookingDetail(phone);
+        await setNetworkMode(phone, 'offline');
+        await pressButton('Start');
+        await waitFor(() => expect(getVisibleScreen().getAllByText('Connect once to load this tour')).toHaveLength(2));
+
+        removeFault();
+        await setNetworkMode(phone, 'online');
+
+        await findText('Ready offline');
+        expect(getVisibleScreen().queryByText('Connect once to load this tour')).toBeNull();
+    });
 });

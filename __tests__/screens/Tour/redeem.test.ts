@@ -4,7 +4,14 @@ import {AppError} from '../../../src/utils/AppError';
 import {refundBooking} from '../../support/backOffice';
 import {createCustomer, createStartedBooking, type BookingOptions} from '../../support/customers';
 import {launchServices} from '../../support/launchServices';
-import {findRole, findText, getVisibleScreen, pressButton, pressTopBarButton} from '../../support/renderApp';
+import {
+    findRole,
+    findText,
+    getVisibleScreen,
+    pressButton,
+    pressTopBarButton,
+    setFontScale,
+} from '../../support/renderApp';
 import {completeStops} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
 import {
@@ -14,7 +21,6 @@ import {
     launchStop,
     queryButton,
     scanSticker,
-    setFontScale,
     swipeToRedeem,
 } from '../../support/walkActions';
 

@@ -11,6 +11,7 @@ import {useFormatters} from '../../hooks/useLocale';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
 import {colors} from '../../styles/theme';
+import {hasErrorCode} from '../../utils/AppError';
 
 interface BookingActionProps {
     booking: LocalBooking;
@@ -53,9 +54,10 @@ export function BookingAction({booking, now}: BookingActionProps): ReactElement 
             );
         case 'confirmed': {
             const canStart = canStartBooking(booking, booking.tour, now);
+            const isErrorResolved = hasErrorCode(start.error, 'content_missing') && booking.content !== null;
             return (
                 <>
-                    <ErrorNotice error={start.error} />
+                    {!isErrorResolved && <ErrorNotice error={start.error} />}
                     {!canStart && <StartHint booking={booking} now={now} />}
                     <Button
                         label={t('myTours.detail.start')}

@@ -61,6 +61,13 @@ export function SwipeControl({
         resetThumb();
     }
 
+    // `aria-disabled` does not block accessibility events on iOS.
+    function handleActivation(): void {
+        if (!isDisabled) {
+            onActivate();
+        }
+    }
+
     return (
         <View
             accessible
@@ -70,8 +77,8 @@ export function SwipeControl({
             aria-disabled={isDisabled}
             // A double tap is the `activate` action in TalkBack, and `onAccessibilityTap` in VoiceOver.
             accessibilityActions={[{name: 'activate', label: actionLabel}]}
-            onAccessibilityAction={() => onActivate()}
-            onAccessibilityTap={() => onActivate()}
+            onAccessibilityAction={handleActivation}
+            onAccessibilityTap={handleActivation}
             onLayout={({nativeEvent}) => setMaxOffsetX(nativeEvent.layout.width - THUMB_WIDTH - 2 * TRACK_PADDING)}
             style={[styles.track, isDisabled && styles.disabled]}>
             <Animated.View style={{opacity: labelOpacity}}>
