@@ -59,6 +59,36 @@ export const myToursScenarios: ScenariosByName = {
         await phone.screen.getByRole('button', {name: t('myTours.detail.start'), disabled: false}).waitFor();
         await captureScreen('booking-detail-late-start');
     },
+    'booking-detail-unavailable': async context => {
+        const {t, phone, customer, server, captureScreen, captureFullLength} = context;
+        const {booking, paymentClientSecret} = await customer.createPendingBooking();
+        // A Wi-Fi login page in place of the content leaves the phone with a paid booking and no download.
+        await phone.setDevice({stubbedResponses: {[`GET /bookings/${booking.id}/content`]: {status: 200, body: ''}}});
+        server.stripeFake.account.attemptPayment(paymentClientSecret!, 'succeeded');
+        await openBooking(context, booking.id);
+        await phone.pressButton(t('myTours.detail.start'));
+        await phone.waitForText(t('common.errors.content_missing'));
+        await captureFullLength('booking-detail-not-downloaded');
+        await phone.setFaults({delayMs: MS_PER_MINUTE});
+        await phone.runInApp(
+            ({services}, id) => services.backgroundTasks.trackTask(services.downloads.downloadTour(id)),
+            booking.id,
+        );
+        await captureFullLength('booking-detail-downloading');
+        await phone.setFaults({});
+        const refund = {
+            bookingId: booking.id,
+            amountCents: null,
+            requestedBy: server.testLogins.operatorEmail,
+            idempotencyKey: booking.id,
+        };
+        await server.services.dataSource.transaction(manager => server.services.refunds.requestRefund(manager, refund));
+        await openBooking(context, booking.id);
+        await phone.waitForText(t('myTours.detail.cancelledRefunded'));
+        await captureScreen('booking-detail-refunded');
+        await phone.runInApp(({services}) => services.account.signOut());
+        await captureScreen('booking-detail-signed-out');
+    },
     'booking-detail-review': async context => {
         const {t, locale, phone, customer, server, captureScreen, captureFullLength} = context;
         const {bookingId, stops} = await customer.createStartedBooking();
