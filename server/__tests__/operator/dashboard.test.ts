@@ -1,4 +1,4 @@
-import {createProgress} from '../support/builders';
+import {changeStop, createProgress} from '../support/builders';
 import {createTourWithShop, setUpOperatorTest} from './operatorSupport';
 
 const {server, clients} = setUpOperatorTest();
@@ -70,6 +70,22 @@ describe('GET /operator/dashboard', () => {
         });
 
         expect((await getDashboard()).bookedClosedDays).toMatchObject([{date: '2027-09-01'}, {date: '2027-09-03'}]);
+    });
+
+    it.each([
+        ['closes on their weekday', []],
+        ["opens on their weekday only after the tour's hours", [{day: 3, open: '21:00', close: '23:00'}]],
+    ])('lists the booked days of a shop that now %s', async (_description, wednesdayHours) => {
+        const tour = await server.createTour();
+        const [tuesday, wednesday] = ['2027-10-05', '2027-10-06'];
+        await clients.customer.createPaidBooking({tourId: tour.id, date: tuesday});
+        await clients.customer.createPaidBooking({tourId: tour.id, date: wednesday});
+        const weeklyHours = [{day: 2, open: '09:00', close: '19:00'}, ...wednesdayHours];
+
+        await server.updateTour(tour, changeStop(tour, 1, {weeklyHours}));
+
+        const {bookedClosedDays} = await getDashboard();
+        expect(bookedClosedDays.filter(day => day.tourId === tour.id)).toMatchObject([{date: wednesday}]);
     });
 
     it('stops counting a backlog at 100', async () => {
