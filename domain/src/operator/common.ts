@@ -14,6 +14,9 @@ export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be
 
 export const monthParamsSchema = idParamsSchema.extend({month: monthSchema});
 
+/** Increases with each save of a record. A `PUT` with a stale `revision` gets `edit_conflict`. */
+export const revisionSchema = z.int32();
+
 export const listQuerySchema = z.object({
     page: z.coerce.number().int().min(1).max(MAX_PAGE_NUMBER).default(1),
     perPage: z.coerce.number().int().min(1).max(MAX_ROWS_PER_PAGE).default(25),

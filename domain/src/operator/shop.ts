@@ -2,10 +2,10 @@ import {z} from 'zod';
 import {emailSchema} from '../schemas/account';
 import {createTextSchema, dateSchema, idSchema, localeSchema, timestampSchema} from '../schemas/common';
 import {MAX_PRICE_CENTS} from '../schemas/tour';
-import {attendanceSchema, monthSchema} from './common';
+import {attendanceSchema, monthSchema, revisionSchema} from './common';
 import {MAX_NAME_LENGTH} from './tourInput';
 
-/** Body of `POST /operator/shops` and `PUT /operator/shops/:id`. */
+/** Body of `POST /operator/shops`. */
 export const shopInputSchema = z.object({
     name: createTextSchema(MAX_NAME_LENGTH).min(1),
     email: emailSchema,
@@ -13,7 +13,16 @@ export const shopInputSchema = z.object({
 });
 export type ShopInput = z.infer<typeof shopInputSchema>;
 
-export const shopSchema = z.object({id: idSchema, name: z.string(), email: z.string(), ratePerPortionCents: z.int()});
+/** Body of `PUT /operator/shops/:id`. */
+export const shopUpdateSchema = shopInputSchema.extend({revision: revisionSchema});
+
+export const shopSchema = z.object({
+    id: idSchema,
+    name: z.string(),
+    email: z.string(),
+    ratePerPortionCents: z.int(),
+    revision: revisionSchema,
+});
 export type Shop = z.infer<typeof shopSchema>;
 
 /** Item of `GET /operator/shops/:id/closures`: a closed date from today on, with the bookings that it affects. */

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {dateSchema, idSchema} from '../schemas/common';
 import {tourSchema} from '../schemas/tour';
-import {attendanceSchema, dateRangeSchema} from './common';
+import {attendanceSchema, dateRangeSchema, revisionSchema} from './common';
 import {stopInputSchema, tourInputSchema} from './tourInput';
 
 /** Item of `GET /operator/tours`. */
@@ -20,8 +20,8 @@ export const tourSummarySchema = tourSchema.pick({
 });
 export type TourSummary = z.infer<typeof tourSummarySchema>;
 
-/** Body of `PUT /operator/tours/:id`. A stale `revision` gets `edit_conflict`. */
-export const tourUpdateSchema = tourInputSchema.extend({revision: z.int32()});
+/** Body of `PUT /operator/tours/:id`. */
+export const tourUpdateSchema = tourInputSchema.extend({revision: revisionSchema});
 export type TourUpdate = z.infer<typeof tourUpdateSchema>;
 
 const editableStopSchema = stopInputSchema.extend({stickerId: z.string().nullable()});

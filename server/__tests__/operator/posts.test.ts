@@ -17,7 +17,7 @@ describe('/operator/posts', () => {
     it('hides a post that is unpublished', async () => {
         const post = await createPost();
 
-        await clients.operator.put(`/operator/posts/${post.id}`, {...POST, isPublished: false});
+        await clients.operator.put(`/operator/posts/${post.id}`, {...post, isPublished: false});
 
         expect((await getPublicPost(post)).status).toBe(404);
     });
@@ -26,12 +26,22 @@ describe('/operator/posts', () => {
         const post = await createPost();
         server.setClock('2027-07-01T08:00:00.000Z');
 
-        await clients.operator.put(`/operator/posts/${post.id}`, {...POST, title: 'Les marchés'});
+        await clients.operator.put(`/operator/posts/${post.id}`, {...post, title: 'Les marchés'});
 
         expect((await getPublicPost(post)).body).toMatchObject({
             title: 'Les marchés',
             publishedAt: '2027-06-14T08:30:00.000Z',
         });
+    });
+
+    it('returns edit_conflict and keeps the first save when revision is stale', async () => {
+        const post = await createPost();
+        await clients.operator.put(`/operator/posts/${post.id}`, {...post, title: 'Premier'});
+
+        const response = await clients.operator.put(`/operator/posts/${post.id}`, {...post, title: 'Second'});
+
+        expect(response).toMatchObject({status: 409, body: {code: 'edit_conflict'}});
+        expect((await getPublicPost(post)).body.title).toBe('Premier');
     });
 
     it('deletes a post', async () => {

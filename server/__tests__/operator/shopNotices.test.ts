@@ -109,6 +109,7 @@ describe('sendShopNotices', () => {
             name: 'Maison Test',
             email,
             ratePerPortionCents: 250,
+            revision: 1,
         });
 
         await runJobAt(MORNING);

@@ -1,4 +1,4 @@
-import {createProgress} from '../support/builders';
+import {createProgress, runInParallel} from '../support/builders';
 import {createTourWithShop, setUpOperatorTest} from './operatorSupport';
 
 const {server, clients} = setUpOperatorTest();
@@ -25,6 +25,17 @@ describe('/operator/shops', () => {
         expect((await clients.operator.get(`/operator/shops/${shop.id}`)).status).toBe(404);
     });
 
+    it('accepts only one of several parallel saves of one revision', async () => {
+        const input = {name: 'Chez Léon', email: 'leon@miette.test', ratePerPortionCents: 300};
+        const {body: shop} = await clients.operator.post('/operator/shops', input);
+
+        const responses = await runInParallel(3, index =>
+            clients.operator.put(`/operator/shops/${shop.id}`, {...shop, ratePerPortionCents: index}),
+        );
+
+        expect(responses.map(response => response.status).sort()).toEqual([200, 409, 409]);
+    });
+
     it('keeps a shop that belongs to a stop', async () => {
         const {shopId} = await createTourWithShop(server);
 
@@ -40,6 +51,7 @@ describe('GET /operator/shops/:id/statements/:month', () => {
             name: 'Maison Test',
             email: fixture.shopEmail,
             ratePerPortionCents: 310,
+            revision: 1,
         });
         await redeemStop(fixture);
 

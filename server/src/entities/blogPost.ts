@@ -1,6 +1,6 @@
 import type {Locale} from '@miette/domain';
 import {EntitySchema} from 'typeorm';
-import {allowNull, DATETIME, PRIMARY_STRING, STRING} from './columns';
+import {allowNull, DATETIME, INTEGER, PRIMARY_STRING, STRING} from './columns';
 
 export interface BlogPostRecord {
     id: string;
@@ -10,6 +10,8 @@ export interface BlogPostRecord {
     coverId: string | null;
     /** Null for a draft. The post is public from this instant. */
     publishedAt: Date | null;
+    /** Starts at 1 and increases with each save. */
+    revision: number;
     createdAt: Date;
 }
 
@@ -22,6 +24,7 @@ export const BlogPostEntity = new EntitySchema<BlogPostRecord>({
         bodyMarkdown: STRING,
         coverId: allowNull(STRING),
         publishedAt: allowNull(DATETIME),
+        revision: INTEGER,
         createdAt: DATETIME,
     },
 });

@@ -13,6 +13,8 @@ export interface ShopRecord {
     name: string;
     email: string;
     ratePerPortionCents: number;
+    /** Starts at 1 and increases with each save. */
+    revision: number;
     createdAt: Date;
 }
 
@@ -23,6 +25,7 @@ export const ShopEntity = new EntitySchema<ShopRecord>({
         name: STRING,
         email: STRING,
         ratePerPortionCents: INTEGER,
+        revision: INTEGER,
         createdAt: DATETIME,
     },
 });

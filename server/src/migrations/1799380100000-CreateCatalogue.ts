@@ -20,6 +20,7 @@ export class CreateCatalogue1799380100000 implements MigrationInterface {
             name VARCHAR(120) NOT NULL,
             email VARCHAR(254) ${BINARY_COLLATION} NOT NULL,
             ratePerPortionCents INT NOT NULL,
+            revision INT NOT NULL DEFAULT 1,
             createdAt DATETIME(3) NOT NULL
         ) ${TABLE_OPTIONS}`);
         await queryRunner.query(`CREATE TABLE shop_closures (
@@ -101,6 +102,7 @@ export class CreateCatalogue1799380100000 implements MigrationInterface {
             bodyMarkdown MEDIUMTEXT NOT NULL,
             coverId ${UUID},
             publishedAt DATETIME(3),
+            revision INT NOT NULL DEFAULT 1,
             createdAt DATETIME(3) NOT NULL,
             KEY blog_posts_feed (locale, publishedAt, id),
             FOREIGN KEY (coverId) REFERENCES media_files (id)

@@ -20,7 +20,8 @@ import {
 import {v7 as createUuid} from 'uuid';
 import {ApiError, requireRecord} from '../../ApiError';
 import type {Clock} from '../../Clock';
-import {FOR_UPDATE, runTransaction} from '../../database/queries';
+import {lockRevision} from '../../database/lockRevision';
+import {runTransaction} from '../../database/queries';
 import {
     BookingEntity,
     RoutePathEntity,
@@ -72,13 +73,7 @@ export class TourEditor {
     /** Throws `edit_conflict` when the tour was saved since the caller read `expectedRevision`. */
     updateTour(tourId: string, input: TourInput, expectedRevision: number): Promise<EditableTour> {
         return runTransaction(this.dataSource, async manager => {
-            const previous = requireRecord(
-                await manager.findOne(TourEntity, {where: {id: tourId}, lock: FOR_UPDATE}),
-                `tour ${tourId}`,
-            );
-            if (previous.revision !== expectedRevision) {
-                throw new ApiError('edit_conflict', `revision is ${previous.revision}, received ${expectedRevision}`);
-            }
+            const previous = await lockRevision(manager, TourEntity, tourId, expectedRevision);
             const tour = await this.saveTour(manager, input, previous);
             if (tour.closeTime !== previous.closeTime || tour.timezone !== previous.timezone) {
                 await this.updateClosingTimes(manager, tour);

@@ -1,12 +1,14 @@
 import type {EditablePost, ListPage, ListQuery, PostInput} from '@miette/domain/operator';
-import type {DataSource, Repository} from 'typeorm';
+import type {DataSource, EntityManager, Repository} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError, requireRecord} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
+import {lockRevision} from '../../../database/lockRevision';
+import {runTransaction} from '../../../database/queries';
 import {BlogPostEntity, MediaFileEntity, type BlogPostRecord} from '../../../entities';
 import {findListPage, mapListPage} from '../listQueries';
 
-type PostState = Pick<BlogPostRecord, 'id' | 'createdAt' | 'publishedAt'>;
+type PostState = Pick<BlogPostRecord, 'id' | 'revision' | 'createdAt' | 'publishedAt'>;
 
 function createPostResponse(post: BlogPostRecord): EditablePost {
     return {...post, isPublished: post.publishedAt !== null, publishedAt: post.publishedAt?.toISOString() ?? null};
@@ -16,7 +18,7 @@ export class PostEditor {
     private readonly posts: Repository<BlogPostRecord>;
 
     constructor(
-        dataSource: DataSource,
+        private readonly dataSource: DataSource,
         private readonly clock: Clock,
     ) {
         this.posts = dataSource.getRepository(BlogPostEntity);
@@ -34,11 +36,14 @@ export class PostEditor {
     }
 
     createPost(input: PostInput): Promise<EditablePost> {
-        return this.savePost({id: createUuid(), createdAt: this.clock.getNow(), publishedAt: null}, input);
+        const initialState = {id: createUuid(), revision: 0, createdAt: this.clock.getNow(), publishedAt: null};
+        return this.savePost(this.dataSource.manager, initialState, input);
     }
 
-    async updatePost(id: string, input: PostInput): Promise<EditablePost> {
-        return this.savePost(await this.getRecord(id), input);
+    updatePost(id: string, input: PostInput, expectedRevision: number): Promise<EditablePost> {
+        return runTransaction(this.dataSource, async manager =>
+            this.savePost(manager, await lockRevision(manager, BlogPostEntity, id, expectedRevision), input),
+        );
     }
 
     async deletePost(id: string): Promise<void> {
@@ -50,12 +55,17 @@ export class PostEditor {
     }
 
     /** An edit keeps the publication date. */
-    private async savePost(previous: PostState, {isPublished, ...content}: PostInput): Promise<EditablePost> {
+    private async savePost(
+        manager: EntityManager,
+        previous: PostState,
+        {isPublished, ...content}: PostInput,
+    ): Promise<EditablePost> {
         const {coverId} = content;
-        if (coverId && !(await this.posts.manager.existsBy(MediaFileEntity, {id: coverId, kind: 'photo'}))) {
+        if (coverId && !(await manager.existsBy(MediaFileEntity, {id: coverId, kind: 'photo'}))) {
             throw new ApiError('invalid_input', `coverId must name an uploaded photo, received ${coverId}`);
         }
         const publishedAt = isPublished ? (previous.publishedAt ?? this.clock.getNow()) : null;
-        return createPostResponse(await this.posts.save({...previous, ...content, publishedAt}));
+        const post = {...previous, ...content, publishedAt, revision: previous.revision + 1};
+        return createPostResponse(await manager.save(BlogPostEntity, post));
     }
 }

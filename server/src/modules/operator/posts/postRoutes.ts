@@ -1,5 +1,11 @@
 import {idParamsSchema} from '@miette/domain';
-import {createListSchema, editablePostSchema, listQuerySchema, postInputSchema} from '@miette/domain/operator';
+import {
+    createListSchema,
+    editablePostSchema,
+    listQuerySchema,
+    postInputSchema,
+    postUpdateSchema,
+} from '@miette/domain/operator';
 import type {Services} from '../../../createServices';
 import {NO_CONTENT, type ApiServer} from '../../../http/ApiServer';
 import {PostEditor} from './PostEditor';
@@ -37,11 +43,11 @@ export function registerPostRoutes(scope: ApiServer, {dataSource, clock}: Servic
             schema: {
                 summary: 'Replace a post',
                 params: idParamsSchema,
-                body: postInputSchema,
+                body: postUpdateSchema,
                 response: {200: editablePostSchema},
             },
         },
-        ({params, body}) => editor.updatePost(params.id, body),
+        ({params, body: {revision, ...input}}) => editor.updatePost(params.id, input, revision),
     );
 
     scope.delete(

@@ -3,6 +3,7 @@ import type {DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError} from '../../../ApiError';
 import type {Clock} from '../../../Clock';
+import {lockRevision} from '../../../database/lockRevision';
 import {runTransaction} from '../../../database/queries';
 import {ShopEntity, ShopNoticeEntity, StopEntity, type ShopRecord} from '../../../entities';
 import {getShop} from './shopQueries';
@@ -14,17 +15,22 @@ export class ShopEditor {
     ) {}
 
     createShop(input: ShopInput): Promise<ShopRecord> {
-        return this.dataSource.manager.save(ShopEntity, {...input, id: createUuid(), createdAt: this.clock.getNow()});
+        return this.dataSource.manager.save(ShopEntity, {
+            ...input,
+            id: createUuid(),
+            revision: 1,
+            createdAt: this.clock.getNow(),
+        });
     }
 
-    updateShop(id: string, input: ShopInput): Promise<ShopRecord> {
+    updateShop(id: string, input: ShopInput, expectedRevision: number): Promise<ShopRecord> {
         return runTransaction(this.dataSource, async manager => {
-            const shop = await getShop(manager, id);
+            const shop = await lockRevision(manager, ShopEntity, id, expectedRevision);
             if (input.email !== shop.email) {
                 // Without the record of what was sent, the job sends the current lists to the new address.
                 await manager.delete(ShopNoticeEntity, {shopId: id});
             }
-            return manager.save(ShopEntity, {...shop, ...input});
+            return manager.save(ShopEntity, {...shop, ...input, revision: shop.revision + 1});
         });
     }
 

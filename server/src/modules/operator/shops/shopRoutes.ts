@@ -1,5 +1,11 @@
 import {idParamsSchema} from '@miette/domain';
-import {createListSchema, listQuerySchema, shopInputSchema, shopSchema} from '@miette/domain/operator';
+import {
+    createListSchema,
+    listQuerySchema,
+    shopInputSchema,
+    shopSchema,
+    shopUpdateSchema,
+} from '@miette/domain/operator';
 import type {Services} from '../../../createServices';
 import {ShopEntity} from '../../../entities';
 import {NO_CONTENT, type ApiServer} from '../../../http/ApiServer';
@@ -40,11 +46,11 @@ export function registerShopRoutes(scope: ApiServer, {dataSource, clock}: Servic
             schema: {
                 summary: 'Replace a shop',
                 params: idParamsSchema,
-                body: shopInputSchema,
+                body: shopUpdateSchema,
                 response: {200: shopSchema},
             },
         },
-        ({params, body}) => editor.updateShop(params.id, body),
+        ({params, body: {revision, ...input}}) => editor.updateShop(params.id, input, revision),
     );
 
     scope.delete(
