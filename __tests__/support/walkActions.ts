@@ -51,6 +51,14 @@ export async function launchStop(phone: FakePhone, order: number) {
     return services;
 }
 
+/** Opens the fixture's first food stop on a started booking. */
+export async function launchBakery(server: TestServer, options?: BookingOptions) {
+    const started = await createStartedBooking(server, options);
+    const services = await launchStop(started.phone, 2);
+    const listProgress = () => services.bookingStore.getBooking(started.bookingId).progress;
+    return {...started, services, listProgress};
+}
+
 /** Drags the swipe control's thumb, which can travel 286 pt. */
 export async function dragThumb(deltaX: number, deltaY: number, endEvent = 'responderRelease') {
     const track = await findRole('button', /^(Swipe to redeem|Glisser pour valider)$/);

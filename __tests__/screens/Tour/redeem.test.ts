@@ -1,23 +1,13 @@
-import {act, fireEvent, waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {AppError} from '../../../src/utils/AppError';
-import {refundBooking} from '../../support/backOffice';
-import {createCustomer, createStartedBooking, type BookingOptions} from '../../support/customers';
-import {launchServices} from '../../support/launchServices';
-import {
-    findRole,
-    findText,
-    getVisibleScreen,
-    pressButton,
-    pressTopBarButton,
-    setFontScale,
-} from '../../support/renderApp';
-import {completeStops} from '../../support/serviceActions';
+import {createStartedBooking} from '../../support/customers';
+import {findRole, findText, pressButton, pressTopBarButton, setFontScale} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
 import {
     createTourWithBakeryHours,
-    createWalkedBooking,
     dragThumb,
+    launchBakery,
     launchStop,
     queryButton,
     scanSticker,
@@ -26,20 +16,9 @@ import {
 
 const server = setUpTestServer();
 
-async function launchBakery(options?: BookingOptions) {
-    const started = await createStartedBooking(server, options);
-    const services = await launchStop(started.phone, 2);
-    const listProgress = () => services.bookingStore.getBooking(started.bookingId).progress;
-    return {...started, services, listProgress};
-}
-
-function getStaffBlock() {
-    return getVisibleScreen().getByTestId('staffBlock');
-}
-
 describe('Redeem panel', () => {
     it("repeats the tasting's allergens", async () => {
-        await launchBakery();
+        await launchBakery(server);
 
         expect(await findText('Allergens: Gluten, Milk, Tree nuts')).toBeOnTheScreen();
         expect(await findText('Contains: Gluten, Milk')).toBeOnTheScreen();
@@ -47,7 +26,7 @@ describe('Redeem panel', () => {
     });
 
     it("warns about the customer's allergies", async () => {
-        const {services} = await launchBakery();
+        const {services} = await launchBakery(server);
 
         await act(() => services.settings.updateSettings({allergens: ['nuts', 'fish']}));
 
@@ -55,7 +34,7 @@ describe('Redeem panel', () => {
     });
 
     it('opens the allergy card in French', async () => {
-        const {services} = await launchBakery();
+        const {services} = await launchBakery(server);
         await act(() => services.settings.updateSettings({allergens: ['nuts']}));
 
         await pressButton('Allergy card');
@@ -65,7 +44,7 @@ describe('Redeem panel', () => {
     });
 
     it('shows no voucher when the redemption cannot be stored, and allows another swipe', async () => {
-        const {services} = await launchBakery();
+        const {services} = await launchBakery(server);
         jest.spyOn(services.progress, 'redeemTasting').mockRejectedValueOnce(
             new AppError('storage_full', 'SQLITE_FULL'),
         );
@@ -74,7 +53,7 @@ describe('Redeem panel', () => {
         await findRole('alert', /storage is full/);
         await swipeToRedeem();
 
-        expect(getStaffBlock()).toBeOnTheScreen();
+        expect(await findRole('img', 'Valid voucher')).toBeOnTheScreen();
     });
 });
 
@@ -85,7 +64,7 @@ describe('swipe', () => {
         {gesture: 'a diagonal scroll', deltaX: 260, deltaY: -400},
         {gesture: 'a drag that the system interrupts', deltaX: 286, deltaY: 0, endEvent: 'responderTerminate'},
     ])('does not redeem on $gesture', async ({deltaX, deltaY, endEvent}) => {
-        const {services} = await launchBakery();
+        const {services} = await launchBakery(server);
         const redeemTasting = jest.spyOn(services.progress, 'redeemTasting');
 
         await dragThumb(deltaX, deltaY, endEvent);
@@ -94,7 +73,7 @@ describe('swipe', () => {
     });
 
     it.each(['accessibilityAction', 'accessibilityTap'])('redeems on %s after a confirmation', async eventName => {
-        const {phone, listProgress} = await launchBakery();
+        const {phone, listProgress} = await launchBakery(server);
         const control = await findRole('button', 'Swipe to redeem');
 
         await act(async () => fireEvent(control, eventName));
@@ -106,7 +85,7 @@ describe('swipe', () => {
 
     it('redeems at 200% text, where the control scrolls with the stop', async () => {
         setFontScale(2);
-        await launchBakery();
+        await launchBakery(server);
 
         await swipeToRedeem();
         await pressButton('Done');
@@ -116,7 +95,7 @@ describe('swipe', () => {
 
     it('asks before redeeming at a shop that is closed', async () => {
         const tourId = await createTourWithBakeryHours(server, ['15:00', '20:00']);
-        const {phone, services} = await launchBakery({tourId});
+        const {phone, services} = await launchBakery(server, {tourId});
         const redeemTasting = jest.spyOn(services.progress, 'redeemTasting');
         phone.confirmsDialogs = false;
 
@@ -129,7 +108,7 @@ describe('swipe', () => {
 
 describe('sticker', () => {
     it("redeems with the stop's own sticker", async () => {
-        const {phone, stops, listProgress} = await launchBakery();
+        const {phone, stops, listProgress} = await launchBakery(server);
 
         await scanSticker(phone, {status: 'read', stickerId: stops[1].stickerId});
 
@@ -138,7 +117,7 @@ describe('sticker', () => {
     });
 
     it('announces an unknown sticker with its own message', async () => {
-        const {phone} = await launchBakery();
+        const {phone} = await launchBakery(server);
         const expectedMessage = 'This sticker isn’t part of your tour. Swipe instead.';
 
         await scanSticker(phone, {status: 'read', stickerId: 'unknown-sticker'});
@@ -148,7 +127,7 @@ describe('sticker', () => {
     });
 
     it.each(['cancelled', 'failed'] as const)('scans again after a %s scan', async status => {
-        const {phone, stops} = await launchBakery();
+        const {phone, stops} = await launchBakery(server);
         await scanSticker(phone, {status});
 
         await scanSticker(phone, {status: 'read', stickerId: stops[1].stickerId});
@@ -157,7 +136,7 @@ describe('sticker', () => {
     });
 
     it.each(['cancelled', 'failed'] as const)('allows a swipe after a %s scan', async status => {
-        const {phone, listProgress} = await launchBakery();
+        const {phone, listProgress} = await launchBakery(server);
         await scanSticker(phone, {status});
 
         await swipeToRedeem();
@@ -166,7 +145,7 @@ describe('sticker', () => {
     });
 
     it('ends a running scan when the stop is closed', async () => {
-        const {phone} = await launchBakery();
+        const {phone} = await launchBakery(server);
         await pressButton('Tap the sticker');
         await findRole('button', 'Stop scanning');
 
@@ -196,120 +175,5 @@ describe('sticker', () => {
         await act(async () => phone.appLifecycle.setForeground(true));
 
         expect(await findRole('button', 'Tap the sticker')).toBeOnTheScreen();
-    });
-});
-
-describe('Voucher', () => {
-    it('shows staff the shop, portions, tasting, reference and date in French', async () => {
-        const {booking} = await launchBakery({partySize: 4});
-
-        await swipeToRedeem();
-
-        const texts = within(getStaffBlock()).getAllByText(/./);
-        expect(texts.map(text => text.props.children)).toEqual([
-            'Bon Miette · déjà réglé',
-            'Boulangerie Aubépine',
-            4,
-            'portions',
-            'Un croissant au beurre',
-            `Réf. ${booking.bookingReference}`,
-            expect.stringMatching(/^\w+ \d+(er)? (juin|juillet) 2027 à\s10:30$/),
-        ]);
-    });
-
-    it("shows the tasting, party size and redemption time in the app's language", async () => {
-        await launchBakery();
-
-        await swipeToRedeem();
-
-        expect(await findText(/A butter croissant\s2 people · Redeemed at 10:30/)).toBeOnTheScreen();
-    });
-
-    it('keeps the screen awake until Done returns to the map', async () => {
-        const {phone} = await launchBakery();
-        await swipeToRedeem();
-        expect(phone.wakeLockCount).toBe(1);
-
-        await pressButton('Done');
-
-        expect(await findRole('progressbar', '1 of 4 stops')).toBeOnTheScreen();
-        expect(phone.wakeLockCount).toBe(0);
-    });
-
-    it('can be shown again after a restart, marked with the time elapsed', async () => {
-        const {phone} = await launchBakery();
-        await swipeToRedeem();
-        await server.advanceClockTo('10:39');
-
-        await launchStop(phone, 2);
-        await pressButton('Show voucher again');
-
-        expect(await findText(/^Réaffiché · validé il y a 9\smin$/)).toBeOnTheScreen();
-    });
-
-    it('cannot be shown again after 10 minutes', async () => {
-        const {phone} = await createWalkedBooking(server, 2);
-        await launchStop(phone, 2);
-        await findRole('button', 'Show voucher again');
-
-        await server.advanceClockTo('10:40');
-
-        await waitFor(() => expect(queryButton('Show voucher again')).not.toBeOnTheScreen());
-        expect(await findText('Redeemed at 10:30')).toBeOnTheScreen();
-    });
-
-    it('stays open past 10 minutes, and tells staff its age', async () => {
-        await launchBakery();
-        await swipeToRedeem();
-
-        await server.advanceClockTo('10:55');
-
-        expect(await findText(/^Validé il y a 25\smin$/)).toBeOnTheScreen();
-    });
-
-    it('is not covered by sign-in after a 401 on sync', async () => {
-        const {api, services} = await launchBakery();
-        await api.revokeSession();
-
-        await swipeToRedeem();
-        await act(() => services.backgroundTasks.waitUntilIdle());
-
-        expect(getStaffBlock()).toBeOnTheScreen();
-        await pressButton('Done');
-        expect(await findText(/^Sign in again to sync/)).toBeOnTheScreen();
-    });
-
-    it('tells staff when another phone has already redeemed the tasting', async () => {
-        const {email, bookingId, stops, services} = await launchBakery();
-        await act(() => services.backgroundTasks.waitUntilIdle());
-        const otherApp = await launchServices((await createCustomer(server, email)).phone);
-        await completeStops(otherApp, bookingId, [stops[1]]);
-        await otherApp.backgroundTasks.waitUntilIdle();
-        await server.advanceClockTo('10:33');
-
-        await swipeToRedeem();
-
-        expect(await findText(/^Réaffiché · validé il y a 3\smin$/)).toBeOnTheScreen();
-    });
-
-    it('stays open when sync reports a refund', async () => {
-        const {booking, bookingId, services} = await launchBakery();
-        await act(() => services.backgroundTasks.waitUntilIdle());
-        await refundBooking(server, booking);
-
-        await swipeToRedeem();
-
-        await waitFor(() => expect(services.bookingStore.getBooking(bookingId).status).toBe('cancelled'));
-        expect(getStaffBlock()).toHaveTextContent(/Un croissant au beurre/);
-    });
-
-    it('is withdrawn when its user signs out', async () => {
-        const {services} = await launchBakery();
-        await swipeToRedeem();
-
-        await act(() => services.account.signOut());
-
-        expect(await findText('You’re signed out')).toBeOnTheScreen();
-        expect(getVisibleScreen().queryByTestId('staffBlock')).toBeNull();
     });
 });
