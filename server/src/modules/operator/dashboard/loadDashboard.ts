@@ -37,9 +37,11 @@ export async function loadDashboard(manager: EntityManager, now: Date): Promise<
         startDate: addDays(today, -CHART_RADIUS_DAYS),
         endDate: addDays(today, CHART_RADIUS_DAYS),
     });
-    const attendance = await listAttendance(manager, {dates});
+    const [attendance, closedDays] = await Promise.all([
+        listAttendance(manager, {dates}),
+        listBookedClosedDays(manager, today),
+    ]);
     const todayAttendance = attendance.filter(row => row.date === today);
-    const closedDays = await listBookedClosedDays(manager, today);
     const tourIds = [...todayAttendance, ...closedDays].map(row => row.tourId);
     const tours = await loadRowsById(manager.getRepository(TourEntity), tourIds);
     const addTourTitle = (row: TourAttendance): TourDay => ({...row, tourTitle: tours[row.tourId].title});
