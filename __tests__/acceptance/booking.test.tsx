@@ -1,6 +1,6 @@
 import {within} from '@testing-library/react-native';
 import {FakeMapView} from '../../dev/stand-ins/FakeMapView';
-import {openBookingForm, signInWithCode, submitBookingForm} from '../support/bookingSteps';
+import {openBookingForm, signInWithCode, submitBookingForm} from '../support/bookingActions';
 import {createPhone} from '../support/customers';
 import {
     findLabel,

@@ -72,7 +72,7 @@ describe('fileStore', () => {
         await expect(downloadPhoto()).rejects.toThrow('interrupted');
     });
 
-    it('passes a timeout on', async () => {
+    it('propagates a timeout', async () => {
         rejectDownload('NSURLErrorDomain:-1001', 'The request timed out.');
 
         await expect(downloadPhoto()).rejects.toThrow('The request timed out.');

@@ -2,7 +2,7 @@ import {appendFileSync, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Services} from '../../src/services/createServices';
-import {copyTour, editTour, listRedemptions, replaceBakery, sendOperatorRequest} from '../support/backOffice';
+import {copyTour, editTour, listRedemptions, replaceShop, sendOperatorRequest} from '../support/backOffice';
 import {launchServices} from '../support/launchServices';
 import {dropRequest, holdNextResponse, interceptRequests} from '../support/networkFaults';
 import {completeStops, enterForeground, launchWithStartedBooking, reconnectPhone} from '../support/serviceActions';
@@ -30,7 +30,7 @@ function getContent({bookingStore}: Services, bookingId: string) {
 describe('a replaced shop', () => {
     it('replaces its stop on an online phone', async () => {
         const {app, phone, bookingId, tourId} = await launchWithOwnTour();
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
 
         await enterForeground(phone, app);
 
@@ -39,7 +39,7 @@ describe('a replaced shop', () => {
 
     it('replaces its stop when the response to a sync has a newer contentVersion', async () => {
         const {app, bookingId, tourId, stops} = await launchWithOwnTour();
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
 
         await app.progress.markVisited(bookingId, stops[0].id);
         await app.backgroundTasks.waitUntilIdle();
@@ -50,7 +50,7 @@ describe('a replaced shop', () => {
     it('lets an offline phone complete the tour that it downloaded', async () => {
         const {app, api, phone, bookingId, tourId, stops} = await launchWithOwnTour();
         phone.network.setMode('offline');
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
         await completeStops(app, bookingId, stops);
 
         await reconnectPhone(phone, app);
@@ -61,7 +61,7 @@ describe('a replaced shop', () => {
 
     it('stays in the refreshed tour, with its photo, once its tasting is redeemed', async () => {
         const {app, phone, bookingId, tourId, stops} = await launchWithOwnTour();
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
 
         await app.progress.redeemTasting(bookingId, stops[1].id, 'swipe');
         await app.backgroundTasks.waitUntilIdle();
@@ -75,7 +75,7 @@ describe('a replaced shop', () => {
         const {app, bookingId, tourId, stops} = await launchWithOwnTour();
         await app.downloads.removeDownload(bookingId);
         await app.progress.redeemTasting(bookingId, stops[1].id, 'swipe');
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
 
         await app.downloads.downloadTour(bookingId);
 
@@ -84,7 +84,7 @@ describe('a replaced shop', () => {
 
     it('cannot be redeemed after the refresh', async () => {
         const {app, phone, bookingId, tourId, stops} = await launchWithOwnTour();
-        await replaceBakery(server, tourId, 'Maison Perrine');
+        await replaceShop(server, tourId, 'Maison Perrine');
         await enterForeground(phone, app);
 
         const redemption = app.progress.redeemTasting(bookingId, stops[1].id, 'nfc');
@@ -119,7 +119,7 @@ describe('a changed list of stops', () => {
 describe('a new closure', () => {
     it('reaches the downloaded stop', async () => {
         const tourId = await copyTour(server);
-        const shopId = await replaceBakery(server, tourId, 'Maison Perrine');
+        const shopId = await replaceShop(server, tourId, 'Maison Perrine');
         const {app, phone, bookingId} = await launchWithStartedBooking(server, {tourId});
         const today = server.getDate();
         await sendOperatorRequest(server, 'PUT', `/shops/${shopId}/closures`, {

@@ -17,7 +17,7 @@ const FILE_COUNT = 9;
 const server = setUpTestServer();
 
 describe('downloading', () => {
-    it('starts by itself after payment', async () => {
+    it('starts automatically after payment', async () => {
         const {phone, bookingId, paymentClientSecret} = await createPendingBooking(server);
         const app = await launchServices(phone);
         await app.adapters.paymentSheet.presentPayment(paymentClientSecret);

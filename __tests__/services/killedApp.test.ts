@@ -51,34 +51,34 @@ async function launchProcess(phone: FakePhone, killStep = Infinity) {
 }
 
 /** A started booking, and the redemptions for which its customer was shown a voucher. */
-async function createWalk() {
+async function createTestContext() {
     return {...(await createStartedBooking(server)), vouchers: [] as {stopId: string; redeemedAt: string}[]};
 }
-type Walk = Awaited<ReturnType<typeof createWalk>>;
+type TestContext = Awaited<ReturnType<typeof createTestContext>>;
 
-async function redeemStop({progress}: Services, walk: Walk, stopIndex: number) {
-    const stopId = walk.foodStops[stopIndex].id;
+async function redeemStop({progress}: Services, context: TestContext, stopIndex: number) {
+    const stopId = context.foodStops[stopIndex].id;
     const redeemedAt = server.clock.getNow().toISOString();
-    await progress.redeemTasting(walk.bookingId, stopId, 'swipe');
-    walk.vouchers.push({stopId, redeemedAt});
+    await progress.redeemTasting(context.bookingId, stopId, 'swipe');
+    context.vouchers.push({stopId, redeemedAt});
 }
 
-async function signInIfNeeded({session}: Services, {email}: Walk) {
+async function signInIfNeeded({session}: Services, {email}: TestContext) {
     if (session.state.getState().token === null) {
         await session.saveSession(await server.process.signInCustomer(email));
     }
 }
 
 /** Launches the app on a healthy network, then compares the vouchers with the phone's and the server's rows. */
-async function expectVouchersStoredOnce(walk: Walk) {
-    const app = await launchServices(walk.phone);
-    await signInIfNeeded(app, walk);
+async function expectVouchersStoredOnce(context: TestContext) {
+    const app = await launchServices(context.phone);
+    await signInIfNeeded(app, context);
     await app.backgroundTasks.waitUntilIdle();
-    killServices(walk.phone);
+    killServices(context.phone);
 
-    const redemptions = await listRedemptions(server, walk.bookingId);
-    const {progress, syncState} = app.bookingStore.getBooking(walk.bookingId);
-    for (const voucher of walk.vouchers) {
+    const redemptions = await listRedemptions(server, context.bookingId);
+    const {progress, syncState} = app.bookingStore.getBooking(context.bookingId);
+    for (const voucher of context.vouchers) {
         expect(redemptions.filter(({stopId}) => stopId === voucher.stopId)).toMatchObject([voucher]);
         expect(progress.filter(({stopId}) => stopId === voucher.stopId)).toMatchObject([voucher]);
     }
@@ -87,31 +87,32 @@ async function expectVouchersStoredOnce(walk: Walk) {
 }
 
 const ACTIONS = {
-    redeemFirst: (app: Services, walk: Walk) => redeemStop(app, walk, 0),
-    redeemSecond: (app: Services, walk: Walk) => redeemStop(app, walk, 1),
-    async redeemDuringSync(app: Services, walk: Walk) {
+    redeemFirst: (app: Services, context: TestContext) => redeemStop(app, context, 0),
+    redeemSecond: (app: Services, context: TestContext) => redeemStop(app, context, 1),
+    async redeemDuringSync(app: Services, context: TestContext) {
         await new Promise<void>(resolveOnRequest => {
-            interceptRequests(walk.phone, '/progress/sync', forwardRequest => {
+            interceptRequests(context.phone, '/progress/sync', forwardRequest => {
                 resolveOnRequest();
                 return forwardRequest();
             });
-            app.backgroundTasks.trackTask(app.sync.fetchProgress(walk.bookingId));
+            app.backgroundTasks.trackTask(app.sync.fetchProgress(context.bookingId));
         });
-        await redeemStop(app, walk, 1);
+        await redeemStop(app, context, 1);
     },
-    markVisited: ({progress}: Services, {bookingId, stops}: Walk) => progress.markVisited(bookingId, stops[0].id),
-    downloadTour: ({downloads}: Services, {bookingId}: Walk) => downloads.downloadTour(bookingId),
-    removeDownload: ({downloads}: Services, {bookingId}: Walk) => downloads.removeDownload(bookingId),
-    async refreshContent(_app: Services, {phone}: Walk) {
+    markVisited: ({progress}: Services, {bookingId, stops}: TestContext) =>
+        progress.markVisited(bookingId, stops[0].id),
+    downloadTour: ({downloads}: Services, {bookingId}: TestContext) => downloads.downloadTour(bookingId),
+    removeDownload: ({downloads}: Services, {bookingId}: TestContext) => downloads.removeDownload(bookingId),
+    async refreshContent(_app: Services, {phone}: TestContext) {
         await editTour(server, server.tourId);
         phone.appLifecycle.setForeground(true);
     },
     signOut: ({account}: Services) => account.signOut(),
-    async redeemInNewSession(app: Services, walk: Walk) {
+    async redeemInNewSession(app: Services, context: TestContext) {
         await app.account.signOut();
-        await signInIfNeeded(app, walk);
+        await signInIfNeeded(app, context);
         await app.backgroundTasks.waitUntilIdle();
-        await Promise.allSettled([redeemStop(app, walk, 0), redeemStop(app, walk, 1)]);
+        await Promise.allSettled([redeemStop(app, context, 0), redeemStop(app, context, 1)]);
     },
 };
 
@@ -132,25 +133,25 @@ it(
         const commandsArbitrary = fc.array(commandArbitrary, {minLength: 1, maxLength: 12, size: 'max'});
         const property = fc.asyncProperty(commandsArbitrary, async commands => {
             await server.advanceClockTo('10:30', 1);
-            const walk = await createWalk();
-            let appProcess = await launchProcess(walk.phone);
+            const context = await createTestContext();
+            let appProcess = await launchProcess(context.phone);
 
             for (const {action, network, faultPathPart, killStep} of commands) {
                 // A later timestamp distinguishes a second redemption from the replay of the first.
                 await server.advanceClock(MS_PER_MINUTE);
-                const removeHandler = interceptRequests(walk.phone, faultPathPart, NETWORK_HANDLERS[network]);
+                const removeHandler = interceptRequests(context.phone, faultPathPart, NETWORK_HANDLERS[network]);
                 if (appProcess.isKilled) {
-                    appProcess = await launchProcess(walk.phone);
+                    appProcess = await launchProcess(context.phone);
                 }
-                await runUntilKilled(appProcess, app => signInIfNeeded(app, walk));
+                await runUntilKilled(appProcess, app => signInIfNeeded(app, context));
                 appProcess.killAfterSteps(killStep);
-                await runUntilKilled(appProcess, app => ACTIONS[action](app, walk));
+                await runUntilKilled(appProcess, app => ACTIONS[action](app, context));
                 appProcess.killAfterSteps(Infinity);
                 removeHandler();
             }
             appProcess.killProcess();
 
-            await expectVouchersStoredOnce(walk);
+            await expectVouchersStoredOnce(context);
         });
 
         await fc.assert(property, {seed: SEED, numRuns: RUN_COUNT});
@@ -162,20 +163,20 @@ it(
     'stores one redemption when the customer swipes again after a kill at each step of redeem and sync',
     async () => {
         for (let killStep = 0, wasKilled = true; wasKilled; killStep++) {
-            const walk = await createWalk();
-            const firstProcess = await launchProcess(walk.phone);
+            const context = await createTestContext();
+            const firstProcess = await launchProcess(context.phone);
             firstProcess.killAfterSteps(killStep);
-            await runUntilKilled(firstProcess, app => redeemStop(app, walk, 0));
+            await runUntilKilled(firstProcess, app => redeemStop(app, context, 0));
             wasKilled = firstProcess.isKilled;
             firstProcess.killProcess();
 
             await server.advanceClock(MS_PER_MINUTE);
-            const secondProcess = await launchProcess(walk.phone);
-            await runUntilKilled(secondProcess, app => redeemStop(app, walk, 0));
+            const secondProcess = await launchProcess(context.phone);
+            await runUntilKilled(secondProcess, app => redeemStop(app, context, 0));
             secondProcess.killProcess();
 
-            await expectVouchersStoredOnce(walk);
-            expect(await listRedemptions(server, walk.bookingId)).toHaveLength(1);
+            await expectVouchersStoredOnce(context);
+            expect(await listRedemptions(server, context.bookingId)).toHaveLength(1);
         }
     },
     TIMEOUT_MS,

@@ -33,7 +33,7 @@ export async function editTour(server: TestServer, tourId: string, changeTour?: 
 }
 
 /** Moves the tour's second stop to a new shop, whose id it returns. */
-export async function replaceBakery(server: TestServer, tourId: string, name: string): Promise<string> {
+export async function replaceShop(server: TestServer, tourId: string, name: string): Promise<string> {
     const shopInput = {name, email: 'shop@example.com', ratePerPortionCents: 300};
     const shop = await sendOperatorRequest(server, 'POST', '/shops', shopInput);
     await editTour(server, tourId, tour => {

@@ -40,7 +40,7 @@ export function useBookingForm(tour: Tour, availability: Availability[] = []): B
     const navigation = useNavigation();
     const services = useServices();
     const [partySize, setPartySize] = useState(MIN_PARTY_SIZE);
-    const [chosenDate, setDate] = useState<string | null>(null);
+    const [selectedDate, setDate] = useState<string | null>(null);
     const [acknowledgedTour, setAcknowledgedTour] = useState<Tour | null>(null);
     const [isSubmitted, setIsSubmitted] = useState(false);
     const idempotencyKeysByRequest = useRef<Record<string, string>>({});
@@ -54,14 +54,14 @@ export function useBookingForm(tour: Tour, availability: Availability[] = []): B
         mutationFn: (request: BookingRequest) => services.signInPrompt.runSignedIn(() => showPayment(request)),
     });
 
-    const date = availability.some(day => day.date === chosenDate && day.bookable) ? chosenDate : null;
+    const date = availability.some(day => day.date === selectedDate && day.bookable) ? selectedDate : null;
     const totalCents = calculateTotalCents(tour.priceTiers, partySize);
     const tourChanges = acknowledgedTour ? listTourChanges(acknowledgedTour, tour) : [];
     const isAcknowledged = acknowledgedTour !== null && tourChanges.length === 0;
     return {
         partySize,
         date,
-        isDateWithdrawn: date !== chosenDate,
+        isDateWithdrawn: date !== selectedDate,
         totalCents,
         isAcknowledged,
         tourChanges,

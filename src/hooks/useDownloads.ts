@@ -10,7 +10,7 @@ import {useServices} from './useServices';
 export interface Downloads {
     /** Holds only the loading state, the error and the retry. */
     loader: UseQueryResult<null>;
-    /** Those that are downloaded, and the paid ones that can still be walked. Latest first. */
+    /** Those that are downloaded, and the paid ones that have not closed. Latest first. */
     bookings: LocalBooking[];
     /** A file that several downloads share counts once. */
     totalBytes: number;

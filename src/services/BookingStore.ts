@@ -22,11 +22,7 @@ export interface BookingStoreState {
 }
 
 /** Reads the user's bookings with `bookingIds`, or all of them. */
-export async function readBookings(
-    manager: EntityManager,
-    userId: string,
-    bookingIds?: string[],
-): Promise<BookingsById> {
+async function readBookings(manager: EntityManager, userId: string, bookingIds?: string[]): Promise<BookingsById> {
     const where = bookingIds ? {userId, bookingId: In(bookingIds)} : {userId};
     const storedBookings = await manager.findBy(StoredBookingEntity, where);
     const storedContents = await manager.findBy(StoredContentEntity, where);

@@ -62,7 +62,7 @@ export class DownloadService {
         private readonly tourFiles: TourFileStore,
     ) {}
 
-    /** Fetches the stops and the route unless the phone has them. They suffice to walk the tour and to redeem. */
+    /** Fetches the stops and the route unless the phone has them. They suffice to start the tour and to redeem. */
     async ensureContent(bookingId: string): Promise<void> {
         if (this.bookingStore.getBooking(bookingId).content) {
             return;

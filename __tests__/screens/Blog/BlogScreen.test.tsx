@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {waitUntilCached} from '../../support/bookingSteps';
+import {waitUntilCached} from '../../support/bookingActions';
 import {createFakeApiPhone, setUpFakeApi} from '../../support/fakeApi';
 import {
     findRole,

@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import {createErrorResponse} from '../../../dev/fake-api/routes';
-import {ACKNOWLEDGEMENT_LABEL, chooseDate, openBookingForm, submitBookingForm} from '../../support/bookingSteps';
+import {ACKNOWLEDGEMENT_LABEL, selectDate, openBookingForm, submitBookingForm} from '../../support/bookingActions';
 import {createFakeApiPhone, setUpFakeApi} from '../../support/fakeApi';
 import {
     findLabel,
@@ -17,14 +17,14 @@ const api = setUpFakeApi();
 const openForm = () => openBookingForm(createFakeApiPhone(api), 'A short taste of the Marais');
 
 describe('Booking', () => {
-    it('starts at 1 person, below which the stepper does not go', async () => {
+    it('starts at the minimum partySize of 1', async () => {
         await openForm();
 
         expect(await findLabel('Total, €40.00')).toBeOnTheScreen();
         expect(await findRole('button', 'Remove a person')).toBeDisabled();
     });
 
-    it('mentions the lower price of a larger party', async () => {
+    it('shows the lower price of a larger party', async () => {
         await openForm();
 
         expect(await findText('€35.00 per person from 2 people')).toBeOnTheScreen();
@@ -48,7 +48,7 @@ describe('Booking', () => {
     it('selects a date in a later month', async () => {
         await openForm();
 
-        await chooseDate('2027-07-01');
+        await selectDate('2027-07-01');
 
         expect(await findRole('button', 'Thursday 1 July 2027')).toBeSelected();
     });
@@ -66,7 +66,7 @@ describe('Booking', () => {
         expect(await findRole('button', 'Sunday 1 August 2027')).toBeEnabled();
     });
 
-    it('says so when no date is bookable', async () => {
+    it('shows a notice when no date is bookable', async () => {
         api.setFixtures({availability: [{date: '2027-06-14', bookable: false}]});
 
         await openForm();
@@ -109,7 +109,7 @@ describe('Booking', () => {
 
     it('requires the allergen acknowledgement', async () => {
         await openForm();
-        await chooseDate('2027-06-15');
+        await selectDate('2027-06-15');
 
         await pressButton('Pay');
 

@@ -3,11 +3,11 @@ import type {FakePaymentChoice} from '../../../dev/stand-ins/FakePaymentSheet';
 import {queryServerRows} from '../../support/backOffice';
 import {
     ACKNOWLEDGEMENT_LABEL,
-    chooseDate,
+    selectDate,
     openBookingForm,
     signInWithCode,
     submitBookingForm,
-} from '../../support/bookingSteps';
+} from '../../support/bookingActions';
 import {createCustomer, createPendingBooking, type Customer} from '../../support/customers';
 import {dropRequest, dropResponse, holdNextResponse, interceptRequests} from '../../support/networkFaults';
 import {
@@ -71,7 +71,7 @@ describe('Payment', () => {
 
     it('makes one booking for a double tap on Pay', async () => {
         const customer = await openFormSignedIn();
-        await chooseDate(server.getDate());
+        await selectDate(server.getDate());
         await pressControl('checkbox', ACKNOWLEDGEMENT_LABEL);
         const payButton = await findRole('button', 'Pay');
 
@@ -178,7 +178,7 @@ describe('Payment', () => {
         expect(await findConfirmation()).toBeOnTheScreen();
     });
 
-    it('says that the booking was cancelled when a retry comes after 30 minutes', async () => {
+    it('shows the expired state when a retry comes after 30 minutes', async () => {
         await payUnsuccessfully('declined', 'Your card was declined');
         await server.advanceClockTo('11:01');
 
@@ -207,7 +207,7 @@ describe('Confirmation', () => {
         return customer;
     }
 
-    it('downloads the tour without being asked', async () => {
+    it('downloads the tour automatically', async () => {
         await payForTour();
 
         expect(await findText('Ready offline')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import {copyTour, editTour, sendOperatorRequest} from '../../support/backOffice';
-import {ACKNOWLEDGEMENT_LABEL, openBookingForm, submitBookingForm} from '../../support/bookingSteps';
+import {ACKNOWLEDGEMENT_LABEL, openBookingForm, submitBookingForm} from '../../support/bookingActions';
 import {createCustomer} from '../../support/customers';
 import {findLabel, findRole, findText, pressButton, pressControl} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
@@ -36,7 +36,7 @@ const closeToday = () =>
     });
 
 describe('Booking after a 409', () => {
-    it('shows the new total and asks for a new acknowledgement', async () => {
+    it('shows the new total and requires a new acknowledgement', async () => {
         await payForChangedTour(raisePrice);
 
         expect(await findText('This tour’s price has changed. Please check the new total.')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ describe('Booking after a 409', () => {
         expect(await findRole('checkbox', ACKNOWLEDGEMENT_LABEL)).not.toBeChecked();
     });
 
-    it('shows the new allergens and asks for a new acknowledgement', async () => {
+    it('shows the new allergens and requires a new acknowledgement', async () => {
         await payForChangedTour(addSesame);
 
         expect(await findText('This tour’s allergens have changed. Please read them again.')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('Booking after a 409', () => {
         expect(await findLabel('Amount paid, €76.00')).toBeOnTheScreen();
     });
 
-    it('asks for another day when the date has closed', async () => {
+    it('requires another date when the date has closed', async () => {
         await payForChangedTour(closeToday);
 
         expect(await findRole('alert', 'This day is no longer available. Please choose another.')).toBeOnTheScreen();

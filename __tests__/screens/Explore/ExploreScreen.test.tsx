@@ -1,7 +1,7 @@
 import type {TourDetail} from '@miette/domain';
 import {act, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
-import {waitUntilCached} from '../../support/bookingSteps';
+import {waitUntilCached} from '../../support/bookingActions';
 import {createFakeApiPhone, setUpFakeApi} from '../../support/fakeApi';
 import {
     findRole,
@@ -43,7 +43,7 @@ async function createPhoneWithCachedTours() {
 }
 
 describe('Explore', () => {
-    it('shows the place, duration, stops, distance, hours, lowest price and rating on a card', async () => {
+    it('shows the neighbourhood, duration, stops, distance, hours, lowest price and rating on a card', async () => {
         await renderApp(createFakeApiPhone(api));
 
         expect(await findRole('button', TOUR_TITLE)).toHaveTextContent(
@@ -159,7 +159,7 @@ describe('Explore without a connection', () => {
         expect(await findText(TOUR_TITLE)).toBeOnTheScreen();
     });
 
-    it('shows cached tours while the request is unanswered', async () => {
+    it('shows cached tours while the request is pending', async () => {
         const phone = await createPhoneWithCachedTours();
         phone.network.setMode('unresponsive');
 

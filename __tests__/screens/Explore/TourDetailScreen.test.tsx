@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {waitUntilCached} from '../../support/bookingSteps';
+import {waitUntilCached} from '../../support/bookingActions';
 import {createFakeApiPhone, setUpFakeApi} from '../../support/fakeApi';
 import {recordRequests} from '../../support/networkFaults';
 import {
@@ -51,7 +51,7 @@ describe('Tour Detail', () => {
         expect(await findText('In: Pastry tasting May be in: Chocolate tasting')).toBeOnTheScreen();
     });
 
-    it('says so when the tour declares no allergen', async () => {
+    it('shows a notice when the tour declares no allergen', async () => {
         api.setFixtures({tours: [{...api.fixtures.tours[0], allergens: [], allergenOccurrences: []}]});
 
         await openTourDetail();
@@ -65,7 +65,7 @@ describe('Tour Detail', () => {
         expect(await findText('Tour taken 7 Jun 2027 · Published 14 Jun 2027')).toBeOnTheScreen();
     });
 
-    it('says that reviews are moderated', async () => {
+    it('shows the moderation note', async () => {
         await openTourDetail();
 
         expect(await findText(/moderated by our team/)).toBeOnTheScreen();

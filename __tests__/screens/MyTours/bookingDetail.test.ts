@@ -4,7 +4,7 @@ import {createDownloadedBooking, createPaidBooking, createPendingBooking} from '
 import {dropRequest, holdNextResponse, interceptRequests} from '../../support/networkFaults';
 import {findLabel, findRole, findText, getVisibleScreen, pressButton} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
-import {createTourWithBakeryHours, launchBookingDetail, queryButton, setNetworkMode} from '../../support/walkActions';
+import {createTourWithShopHours, launchBookingDetail, queryButton, setNetworkMode} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -76,7 +76,7 @@ describe('Booking Detail', () => {
 });
 
 describe('Download for offline', () => {
-    it('says that storage is full, and succeeds on retry', async () => {
+    it('shows the storage_full error, and succeeds on retry', async () => {
         const {phone} = await createPaidBooking(server);
         phone.fileStore.freeBytes = 0;
         await launchBookingDetail(phone);
@@ -137,7 +137,7 @@ describe('Start', () => {
         ['12:59', 'Boulangerie Aubépine closes early, at 13:00.'],
         ['13:00', 'Boulangerie Aubépine has already closed, at 13:00.'],
     ])('at %s warns "%s"', async (time, expectedText) => {
-        const tourId = await createTourWithBakeryHours(server, ['07:00', '13:00']);
+        const tourId = await createTourWithShopHours(server, ['07:00', '13:00']);
         const {phone} = await createDownloadedBooking(server, {tourId});
         await server.advanceClockTo(time);
 
@@ -146,7 +146,7 @@ describe('Start', () => {
         expect(await findText(expectedText)).toBeOnTheScreen();
     });
 
-    it('says "Connect once to load this tour" offline when nothing was downloaded', async () => {
+    it('shows "Connect once to load this tour" offline when nothing was downloaded', async () => {
         const {phone, bookingId} = await createPaidBooking(server);
         interceptRequests(phone, '/content', dropRequest);
         const {bookingStore} = await launchBookingDetail(phone);

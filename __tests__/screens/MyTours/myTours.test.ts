@@ -15,7 +15,7 @@ import {createErrorHandler, dropRequest, interceptRequests} from '../../support/
 import {findLabel, findRole, findText, getVisibleScreen, pressButton, scrollToListEnd} from '../../support/renderApp';
 import {signInWithCode} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
-import {launchMyTours, queryButton} from '../../support/walkActions';
+import {launchMyTours, queryButton} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -77,7 +77,7 @@ describe('My Tours', () => {
         ]);
     });
 
-    it('shows stored bookings on a network that never answers', async () => {
+    it('shows stored bookings on an unresponsive network', async () => {
         const {phone} = await createDownloadedBooking(server);
         phone.network.setMode('unresponsive');
 

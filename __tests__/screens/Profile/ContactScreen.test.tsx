@@ -1,6 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {queryServerRows} from '../../support/backOffice';
-import {openProfile, signInWithCode} from '../../support/bookingSteps';
+import {openProfile, signInWithCode} from '../../support/bookingActions';
 import {createCustomer, createDownloadedBooking, createPhone} from '../../support/customers';
 import type {FakePhone} from '../../support/FakePhone';
 import {
@@ -105,7 +105,7 @@ describe('Contact', () => {
         expect(await findRole('alert', 'Enter your message.')).toBeOnTheScreen();
     });
 
-    it('says by how many characters a subject is too long, counting an emoji as one', async () => {
+    it('shows the excess character count of a subject, counting an emoji as one', async () => {
         await openContact(createPhone(server));
         await typeText('Subject', '🥐'.repeat(152));
 

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {queryServerRows} from '../../support/backOffice';
-import {openProfile, signInWithCode} from '../../support/bookingSteps';
+import {openProfile, signInWithCode} from '../../support/bookingActions';
 import {
     createCustomer,
     createDownloadedBooking,

@@ -8,7 +8,7 @@ import {
     pressTopBarButton,
     selectTab,
 } from '../../support/renderApp';
-import {openProfile} from '../../support/bookingSteps';
+import {openProfile} from '../../support/bookingActions';
 
 const api = setUpFakeApi();
 

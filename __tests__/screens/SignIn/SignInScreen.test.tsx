@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {openProfile, requestSignInCode, signInWithCode} from '../../support/bookingSteps';
+import {openProfile, requestSignInCode, signInWithCode} from '../../support/bookingActions';
 import {createPhone} from '../../support/customers';
 import {findLabel, findRole, findText, pressButton, typeText} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
@@ -50,7 +50,7 @@ describe('Sign-in by e-mail code', () => {
         expect(await findRole('button', 'Sign out')).toBeOnTheScreen();
     });
 
-    it('asks for all the digits of an incomplete code', async () => {
+    it('shows a validation error for an incomplete code', async () => {
         await requestSignInCode(email);
         await typeText('Sign-in code', '123');
 

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
-import {openProfile, requestSignInCode} from '../../support/bookingSteps';
+import {openProfile, requestSignInCode} from '../../support/bookingActions';
 import {createFakeApiPhone, setUpFakeApi} from '../../support/fakeApi';
 import {recordRequests} from '../../support/networkFaults';
 import {findLabel, findRole, findText, getVisibleScreen, pressButton, typeText} from '../../support/renderApp';

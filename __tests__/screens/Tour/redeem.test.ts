@@ -5,20 +5,20 @@ import {createStartedBooking} from '../../support/customers';
 import {findRole, findText, pressButton, pressTopBarButton, setFontScale} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
 import {
-    createTourWithBakeryHours,
+    createTourWithShopHours,
     dragThumb,
-    launchBakery,
+    launchFoodStop,
     launchStop,
     queryButton,
     scanSticker,
     swipeToRedeem,
-} from '../../support/walkActions';
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
 describe('Redeem panel', () => {
     it("repeats the tasting's allergens", async () => {
-        await launchBakery(server);
+        await launchFoodStop(server);
 
         expect(await findText('Allergens: Gluten, Milk, Tree nuts')).toBeOnTheScreen();
         expect(await findText('Contains: Gluten, Milk')).toBeOnTheScreen();
@@ -26,7 +26,7 @@ describe('Redeem panel', () => {
     });
 
     it("warns about the customer's allergies", async () => {
-        const {services} = await launchBakery(server);
+        const {services} = await launchFoodStop(server);
 
         await act(() => services.settings.updateSettings({allergens: ['nuts', 'fish']}));
 
@@ -34,7 +34,7 @@ describe('Redeem panel', () => {
     });
 
     it('opens the allergy card in French', async () => {
-        const {services} = await launchBakery(server);
+        const {services} = await launchFoodStop(server);
         await act(() => services.settings.updateSettings({allergens: ['nuts']}));
 
         await pressButton('Allergy card');
@@ -44,7 +44,7 @@ describe('Redeem panel', () => {
     });
 
     it('shows no voucher when the redemption cannot be stored, and allows another swipe', async () => {
-        const {services} = await launchBakery(server);
+        const {services} = await launchFoodStop(server);
         jest.spyOn(services.progress, 'redeemTasting').mockRejectedValueOnce(
             new AppError('storage_full', 'SQLITE_FULL'),
         );
@@ -64,7 +64,7 @@ describe('swipe', () => {
         {gesture: 'a diagonal scroll', deltaX: 260, deltaY: -400},
         {gesture: 'a drag that the system interrupts', deltaX: 286, deltaY: 0, endEvent: 'responderTerminate'},
     ])('does not redeem on $gesture', async ({deltaX, deltaY, endEvent}) => {
-        const {services} = await launchBakery(server);
+        const {services} = await launchFoodStop(server);
         const redeemTasting = jest.spyOn(services.progress, 'redeemTasting');
 
         await dragThumb(deltaX, deltaY, endEvent);
@@ -73,7 +73,7 @@ describe('swipe', () => {
     });
 
     it.each(['accessibilityAction', 'accessibilityTap'])('redeems on %s after a confirmation', async eventName => {
-        const {phone, listProgress} = await launchBakery(server);
+        const {phone, listProgress} = await launchFoodStop(server);
         const control = await findRole('button', 'Swipe to redeem');
 
         await act(async () => fireEvent(control, eventName));
@@ -85,7 +85,7 @@ describe('swipe', () => {
 
     it('redeems at 200% text, where the control scrolls with the stop', async () => {
         setFontScale(2);
-        await launchBakery(server);
+        await launchFoodStop(server);
 
         await swipeToRedeem();
         await pressButton('Done');
@@ -93,9 +93,9 @@ describe('swipe', () => {
         expect(await findRole('progressbar', '1 of 4 stops')).toBeOnTheScreen();
     });
 
-    it('asks before redeeming at a shop that is closed', async () => {
-        const tourId = await createTourWithBakeryHours(server, ['15:00', '20:00']);
-        const {phone, services} = await launchBakery(server, {tourId});
+    it('requires confirmation before redeeming at a shop that is closed', async () => {
+        const tourId = await createTourWithShopHours(server, ['15:00', '20:00']);
+        const {phone, services} = await launchFoodStop(server, {tourId});
         const redeemTasting = jest.spyOn(services.progress, 'redeemTasting');
         phone.confirmsDialogs = false;
 
@@ -108,7 +108,7 @@ describe('swipe', () => {
 
 describe('sticker', () => {
     it("redeems with the stop's own sticker", async () => {
-        const {phone, stops, listProgress} = await launchBakery(server);
+        const {phone, stops, listProgress} = await launchFoodStop(server);
 
         await scanSticker(phone, {status: 'read', stickerId: stops[1].stickerId});
 
@@ -117,7 +117,7 @@ describe('sticker', () => {
     });
 
     it('announces an unknown sticker with its own message', async () => {
-        const {phone} = await launchBakery(server);
+        const {phone} = await launchFoodStop(server);
         const expectedMessage = 'This sticker isn’t part of your tour. Swipe instead.';
 
         await scanSticker(phone, {status: 'read', stickerId: 'unknown-sticker'});
@@ -127,7 +127,7 @@ describe('sticker', () => {
     });
 
     it.each(['cancelled', 'failed'] as const)('scans again after a %s scan', async status => {
-        const {phone, stops} = await launchBakery(server);
+        const {phone, stops} = await launchFoodStop(server);
         await scanSticker(phone, {status});
 
         await scanSticker(phone, {status: 'read', stickerId: stops[1].stickerId});
@@ -136,7 +136,7 @@ describe('sticker', () => {
     });
 
     it.each(['cancelled', 'failed'] as const)('allows a swipe after a %s scan', async status => {
-        const {phone, listProgress} = await launchBakery(server);
+        const {phone, listProgress} = await launchFoodStop(server);
         await scanSticker(phone, {status});
 
         await swipeToRedeem();
@@ -145,7 +145,7 @@ describe('sticker', () => {
     });
 
     it('ends a running scan when the stop is closed', async () => {
-        const {phone} = await launchBakery(server);
+        const {phone} = await launchFoodStop(server);
         await pressButton('Tap the sticker');
         await findRole('button', 'Stop scanning');
 

@@ -1,6 +1,6 @@
 import {getWeekday} from '@miette/domain';
 import {act} from '@testing-library/react-native';
-import {copyTour, editTour, replaceBakery} from '../../support/backOffice';
+import {copyTour, editTour, replaceShop} from '../../support/backOffice';
 import {createStartedBooking} from '../../support/customers';
 import {
     findLabel,
@@ -15,12 +15,12 @@ import {enterForeground} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
 import {
     answerQuiz,
-    createTourWithBakeryHours,
-    createWalkedBooking,
+    createTourWithShopHours,
+    createBookingWithProgress,
     launchStop,
     pressPin,
     queryButton,
-} from '../../support/walkActions';
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -37,7 +37,7 @@ describe('Stop Detail', () => {
     });
 
     it("shows today's and weekly hours", async () => {
-        const tourId = await createTourWithBakeryHours(server, ['07:00', '13:00'], ['15:00', '20:00']);
+        const tourId = await createTourWithShopHours(server, ['07:00', '13:00'], ['15:00', '20:00']);
         const {phone} = await createStartedBooking(server, {tourId});
 
         await launchStop(phone, 2);
@@ -60,7 +60,7 @@ describe('Stop Detail', () => {
     });
 
     it('shows the time of the visit in place of "Mark visited"', async () => {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
 
         await launchStop(phone, 1);
 
@@ -68,12 +68,12 @@ describe('Stop Detail', () => {
         expect(queryButton('Mark visited')).toBeNull();
     });
 
-    it('says that the route has changed when a content refresh removes the open stop', async () => {
+    it('shows "The route has changed" when a content refresh removes the open stop', async () => {
         const tourId = await copyTour(server);
         const {phone} = await createStartedBooking(server, {tourId});
         const services = await launchStop(phone, 2);
 
-        await replaceBakery(server, tourId, 'Le Nouveau Fournil');
+        await replaceShop(server, tourId, 'Le Nouveau Fournil');
         await act(() => enterForeground(phone, services));
 
         expect(await findText('The route has changed')).toBeOnTheScreen();

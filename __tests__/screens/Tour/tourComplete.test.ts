@@ -3,20 +3,20 @@ import {refundBooking, sendOperatorRequest} from '../../support/backOffice';
 import {findLabel, findRole, findText, getVisibleScreen, pressButton} from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
 import {
-    createWalkedBooking,
+    createBookingWithProgress,
     fillReview,
     launchBookingDetail,
     queryButton,
     setNetworkMode,
-} from '../../support/walkActions';
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
 async function launchReviewForm() {
-    const walked = await createWalkedBooking(server, 4);
-    await launchBookingDetail(walked.phone);
+    const completed = await createBookingWithProgress(server, 4);
+    await launchBookingDetail(completed.phone);
     await pressButton('Write a review');
-    return walked;
+    return completed;
 }
 
 describe('Tour Complete', () => {
@@ -31,7 +31,7 @@ describe('Tour Complete', () => {
 
 describe('review', () => {
     it('is not offered before the last stop', async () => {
-        const {phone} = await createWalkedBooking(server, 3);
+        const {phone} = await createBookingWithProgress(server, 3);
 
         await launchBookingDetail(phone);
 
@@ -107,7 +107,7 @@ describe('review', () => {
     });
 
     it('shows its author a rejection with the reason, and allows no second review', async () => {
-        const {api, phone, bookingId} = await createWalkedBooking(server, 4);
+        const {api, phone, bookingId} = await createBookingWithProgress(server, 4);
         const review = await api.createReview({bookingId, rating: 1, text: 'Wrong city.', authorDisplay: 'Ada'});
         const moderation = {status: 'rejected', rejectionReason: 'It is about another tour.'};
         await sendOperatorRequest(server, 'POST', `/reviews/${review.id}/moderation`, moderation);

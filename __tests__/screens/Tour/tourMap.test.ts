@@ -9,8 +9,8 @@ import {findRole, findText, getVisibleScreen, pressButton, pressTopBarButton} fr
 import {completeStops} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
 import {
-    createTourWithBakeryHours,
-    createWalkedBooking,
+    createTourWithShopHours,
+    createBookingWithProgress,
     launchBookingDetail,
     launchMap,
     launchStop,
@@ -20,7 +20,7 @@ import {
     sendLocation,
     sendPosition,
     swipeToRedeem,
-} from '../../support/walkActions';
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -37,7 +37,7 @@ function listTextProps() {
 
 describe('Tour Map', () => {
     it('shows the progress, done pins and the next stop', async () => {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
 
         await launchMap(phone);
 
@@ -47,7 +47,7 @@ describe('Tour Map', () => {
     });
 
     it('highlights the leg to the next stop', async () => {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
 
         await launchMap(phone);
 
@@ -58,7 +58,7 @@ describe('Tour Map', () => {
     });
 
     it('offers the stop after the furthest done one when a shop is skipped', async () => {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
         await launchStop(phone, 3);
 
         await swipeToRedeem();
@@ -106,8 +106,8 @@ describe('Tour Map', () => {
         ['12:30', 'Closes soon, at 13:00'],
         ['13:00', 'On a break until 15:00'],
     ])('at %s warns "%s" about the next shop', async (time, expectedText) => {
-        const tourId = await createTourWithBakeryHours(server, ['07:00', '13:00'], ['15:00', '20:00']);
-        const {phone} = await createWalkedBooking(server, 1, {tourId});
+        const tourId = await createTourWithShopHours(server, ['07:00', '13:00'], ['15:00', '20:00']);
+        const {phone} = await createBookingWithProgress(server, 1, {tourId});
         await server.advanceClockTo(time);
 
         await launchMap(phone);
@@ -162,7 +162,7 @@ describe('Tour Map', () => {
 
 describe('location', () => {
     async function launchMapAfterFirstStop() {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
         await launchMap(phone);
         return phone;
     }
@@ -215,7 +215,7 @@ describe('location', () => {
     });
 
     it('renders only the position and the distance again on a GPS fix', async () => {
-        const {phone} = await createWalkedBooking(server, 1);
+        const {phone} = await createBookingWithProgress(server, 1);
         const {backgroundTasks} = await launchMap(phone);
         await findText('© OpenStreetMap contributors');
         await act(() => backgroundTasks.waitUntilIdle());

@@ -5,7 +5,13 @@ import {launchServices} from '../../support/launchServices';
 import {findRole, findText, getVisibleScreen, pressButton} from '../../support/renderApp';
 import {completeStops} from '../../support/serviceActions';
 import {setUpTestServer} from '../../support/testServer';
-import {createWalkedBooking, launchBakery, launchStop, queryButton, swipeToRedeem} from '../../support/walkActions';
+import {
+    createBookingWithProgress,
+    launchFoodStop,
+    launchStop,
+    queryButton,
+    swipeToRedeem,
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -15,7 +21,7 @@ function getStaffBlock() {
 
 describe('Voucher', () => {
     it('shows staff the shop, portions, tasting, reference and date in French', async () => {
-        const {booking} = await launchBakery(server, {partySize: 4});
+        const {booking} = await launchFoodStop(server, {partySize: 4});
 
         await swipeToRedeem();
 
@@ -32,7 +38,7 @@ describe('Voucher', () => {
     });
 
     it("shows the tasting, party size and redemption time in the app's language", async () => {
-        await launchBakery(server);
+        await launchFoodStop(server);
 
         await swipeToRedeem();
 
@@ -40,7 +46,7 @@ describe('Voucher', () => {
     });
 
     it('keeps the screen awake until Done returns to the map', async () => {
-        const {phone} = await launchBakery(server);
+        const {phone} = await launchFoodStop(server);
         await swipeToRedeem();
         expect(phone.wakeLockCount).toBe(1);
 
@@ -51,7 +57,7 @@ describe('Voucher', () => {
     });
 
     it('can be shown again after a restart, marked with the time elapsed', async () => {
-        const {phone} = await launchBakery(server);
+        const {phone} = await launchFoodStop(server);
         await swipeToRedeem();
         await server.advanceClockTo('10:39');
 
@@ -62,7 +68,7 @@ describe('Voucher', () => {
     });
 
     it('cannot be shown again after 10 minutes', async () => {
-        const {phone} = await createWalkedBooking(server, 2);
+        const {phone} = await createBookingWithProgress(server, 2);
         await launchStop(phone, 2);
         await findRole('button', 'Show voucher again');
 
@@ -73,7 +79,7 @@ describe('Voucher', () => {
     });
 
     it('stays open past 10 minutes, and tells staff its age', async () => {
-        await launchBakery(server);
+        await launchFoodStop(server);
         await swipeToRedeem();
 
         await server.advanceClockTo('10:55');
@@ -82,7 +88,7 @@ describe('Voucher', () => {
     });
 
     it('is not covered by sign-in after a 401 on sync', async () => {
-        const {api, services} = await launchBakery(server);
+        const {api, services} = await launchFoodStop(server);
         await api.revokeSession();
 
         await swipeToRedeem();
@@ -94,7 +100,7 @@ describe('Voucher', () => {
     });
 
     it('tells staff when another phone has already redeemed the tasting', async () => {
-        const {email, bookingId, stops, services} = await launchBakery(server);
+        const {email, bookingId, stops, services} = await launchFoodStop(server);
         await act(() => services.backgroundTasks.waitUntilIdle());
         const otherApp = await launchServices((await createCustomer(server, email)).phone);
         await completeStops(otherApp, bookingId, [stops[1]]);
@@ -107,7 +113,7 @@ describe('Voucher', () => {
     });
 
     it('stays open when sync reports a refund', async () => {
-        const {booking, bookingId, services} = await launchBakery(server);
+        const {booking, bookingId, services} = await launchFoodStop(server);
         await act(() => services.backgroundTasks.waitUntilIdle());
         await refundBooking(server, booking);
 
@@ -118,7 +124,7 @@ describe('Voucher', () => {
     });
 
     it('is withdrawn when its user signs out', async () => {
-        const {services} = await launchBakery(server);
+        const {services} = await launchFoodStop(server);
         await swipeToRedeem();
 
         await act(() => services.account.signOut());

@@ -13,7 +13,7 @@ export const mapScenarios: ScenariosByName = {
         await phone.screen.locator('canvas').waitFor();
         await captureScreen('map-offline');
     },
-    'map-walk': async context => {
+    'map-location': async context => {
         const {t, phone, customer, captureScreen, captureFullLength} = context;
         await phone.setDevice({isLocationAllowed: false, areNotificationsAllowed: false});
         const {bookingId, stops} = await openMap(context, 0);

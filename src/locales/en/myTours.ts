@@ -53,7 +53,7 @@ export const myTours = {
         payBefore: 'Pay before {{time}}, {{city}} time, to keep this booking.',
         cancelledUnpaid: 'This booking was not paid in time, and you were not charged.',
         cancelledRefunded: 'This booking was cancelled and refunded.',
-        littleTimeLeft: 'This tour takes about {{duration}} and closes at {{time}}. You may not reach every stop.',
+        insufficientTime: 'This tour takes about {{duration}} and closes at {{time}}. You may not reach every stop.',
         allergensAdded: 'Allergens added since you booked: {{allergens}}. Contact us if this is a problem.',
         earlyClosing: {
             closes_early: '{{name}} closes early, at {{closeTime}}.',

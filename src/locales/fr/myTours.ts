@@ -55,7 +55,7 @@ export const myTours: typeof en.myTours = {
         payBefore: 'Payez avant {{time}}, heure de {{city}}, pour conserver cette réservation.',
         cancelledUnpaid: 'Cette réservation n’a pas été payée à temps. Rien n’a été débité.',
         cancelledRefunded: 'Cette réservation a été annulée et remboursée.',
-        littleTimeLeft:
+        insufficientTime:
             'Cette balade dure environ {{duration}} et ferme à {{time}}. Vous risquez de manquer des étapes.',
         allergensAdded:
             'Allergènes ajoutés depuis votre réservation\u00a0: {{allergens}}. Contactez-nous si cela pose problème.',

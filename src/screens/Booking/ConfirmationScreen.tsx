@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BookingAddresses} from '../../components/BookingAddresses';
-import {BookingGate} from '../../components/BookingGate';
+import {BookingGuard} from '../../components/BookingGuard';
 import {Button} from '../../components/Button';
 import {DownloadStatus} from '../../components/DownloadStatus';
 import {Hero} from '../../components/Hero';
@@ -34,7 +34,7 @@ export function ConfirmationScreen({bookingId}: ScreenParams['Booking/Confirmati
     const email = useUser()?.email;
     useScreenTitle(t('booking.confirmation.title'));
     return (
-        <BookingGate bookingId={bookingId}>
+        <BookingGuard bookingId={bookingId}>
             {booking => (
                 <Screen footer={<ViewBookingButton bookingId={bookingId} />}>
                     <Hero
@@ -48,6 +48,6 @@ export function ConfirmationScreen({bookingId}: ScreenParams['Booking/Confirmati
                     <DownloadStatus booking={booking} />
                 </Screen>
             )}
-        </BookingGate>
+        </BookingGuard>
     );
 }

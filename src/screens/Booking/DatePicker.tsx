@@ -81,16 +81,16 @@ export function DatePicker({availability, selectedDate, onSelect}: DatePickerPro
     const {t} = useTranslation();
     const {formatMonth} = useFormatters();
     const isNarrow = useSafeAreaFrame().width < MIN_INSET_FRAME_WIDTH;
-    const [chosenMonth, setChosenMonth] = useState('');
+    const [selectedMonth, setSelectedMonth] = useState('');
     const bookableDates = availability.filter(({bookable}) => bookable).map(({date}) => date);
     const months = listBookableMonths(bookableDates);
     if (months.length === 0) {
         return <Notice tone="warning" icon="calendar-remove-outline" message={t('booking.date.noneAvailable')} />;
     }
 
-    const monthIndex = Math.max(months.indexOf(chosenMonth), 0);
+    const monthIndex = Math.max(months.indexOf(selectedMonth), 0);
     const showMonth = (index: number): void => {
-        setChosenMonth(months[index]);
+        setSelectedMonth(months[index]);
         AccessibilityInfo.announceForAccessibility(formatMonth(months[index]));
     };
     return (

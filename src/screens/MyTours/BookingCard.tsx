@@ -5,7 +5,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconText} from '../../components/IconText';
 import {SyncStatus} from '../../components/SyncStatus';
-import {WalkProgress} from '../../components/TrailProgress';
+import {TourProgressBar} from '../../components/StepProgressBar';
 import type {LocalBooking} from '../../entities/LocalBooking';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useFormatters, useLocale} from '../../hooks/useLocale';
@@ -46,7 +46,7 @@ function BookingCardView({booking, now, isFeatured}: BookingCardProps): ReactEle
                     {`${formatShortDate(booking.date)} · ${t('common.people', {count: booking.partySize})}`}
                 </AppText>
                 {isFeatured && booking.content && (
-                    <WalkProgress stops={booking.content.stops} progress={booking.progress} />
+                    <TourProgressBar stops={booking.content.stops} progress={booking.progress} />
                 )}
                 <View style={styles.statuses}>
                     <BookingStatusBadge status={status} />

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {BookingAddresses} from '../../components/BookingAddresses';
 import {BookingFacts} from '../../components/BookingFacts';
-import {BookingGate} from '../../components/BookingGate';
+import {BookingGuard} from '../../components/BookingGuard';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DownloadStatus} from '../../components/DownloadStatus';
@@ -103,7 +103,7 @@ function BookingDetail({booking}: {booking: LocalBooking}): ReactElement {
 
 export function BookingDetailScreen({bookingId}: ScreenParams['MyTours/BookingDetail']): ReactElement {
     useScreenTitle(useTranslation().t('myTours.detail.title'));
-    return <BookingGate bookingId={bookingId}>{booking => <BookingDetail booking={booking} />}</BookingGate>;
+    return <BookingGuard bookingId={bookingId}>{booking => <BookingDetail booking={booking} />}</BookingGuard>;
 }
 
 const styles = StyleSheet.create({

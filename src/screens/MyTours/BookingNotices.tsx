@@ -77,7 +77,7 @@ export function BookingNotices({booking, now}: BookingNoticesProps): ReactElemen
                         <Notice
                             tone="warning"
                             icon="timer-sand"
-                            message={t('myTours.detail.littleTimeLeft', {
+                            message={t('myTours.detail.insufficientTime', {
                                 duration: formatDuration(tour.durationMin),
                                 time: tour.closeTime,
                             })}

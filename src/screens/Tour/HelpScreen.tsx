@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {BookingGate} from '../../components/BookingGate';
+import {BookingGuard} from '../../components/BookingGuard';
 import {Card} from '../../components/Card';
 import {ListGroup, ListRow} from '../../components/ListGroup';
 import {Screen} from '../../components/Screen';
@@ -16,7 +16,7 @@ export function HelpScreen({bookingId}: ScreenParams['Tour/Help']): ReactElement
     const {pushScreen} = useNavigation();
     useScreenTitle(t('tour.help.title'));
     return (
-        <BookingGate bookingId={bookingId}>
+        <BookingGuard bookingId={bookingId}>
             {booking => (
                 <Screen>
                     <Card>
@@ -39,7 +39,7 @@ export function HelpScreen({bookingId}: ScreenParams['Tour/Help']): ReactElement
                     </ListGroup>
                 </Screen>
             )}
-        </BookingGate>
+        </BookingGuard>
     );
 }
 

@@ -5,14 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorNotice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {TrailProgress} from '../../components/TrailProgress';
+import {StepProgressBar} from '../../components/StepProgressBar';
 import type {ScreenParams} from '../../definitions/screens';
 import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
 import {hasErrorCode} from '../../utils/AppError';
 import {QuizQuestionView} from './quiz/QuizQuestionView';
 import {QuizScore} from './quiz/QuizScore';
-import {StopGate, type StopProps} from './TourGate';
+import {StopGuard, type StopProps} from './TourGuard';
 
 function Quiz({booking, stop}: StopProps): ReactElement {
     const {t} = useTranslation();
@@ -57,7 +57,7 @@ function Quiz({booking, stop}: StopProps): ReactElement {
     return (
         // The key returns the scroll position to the top for each question.
         <Screen key={questionIndex} footer={nextButton}>
-            <TrailProgress
+            <StepProgressBar
                 label={t('tour.quiz.position', {position: questionIndex + 1, total: questions.length})}
                 shortLabel={`${questionIndex + 1}/${questions.length}`}
                 doneFlags={questions.map((_question, index) => index < answerIndexes.length)}
@@ -69,5 +69,5 @@ function Quiz({booking, stop}: StopProps): ReactElement {
 
 export function QuizScreen(params: ScreenParams['Tour/Quiz']): ReactElement {
     useScreenTitle(useTranslation().t('common.stopTypes.quiz'));
-    return <StopGate {...params}>{stopProps => <Quiz {...stopProps} />}</StopGate>;
+    return <StopGuard {...params}>{stopProps => <Quiz {...stopProps} />}</StopGuard>;
 }

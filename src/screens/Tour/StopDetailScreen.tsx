@@ -21,7 +21,7 @@ import {NarrationCard} from './stop/NarrationCard';
 import {StopAction} from './stop/StopAction';
 import {TastingCard} from './stop/TastingCard';
 import {WeeklyHours} from './stop/WeeklyHours';
-import {StopGate, type StopProps} from './TourGate';
+import {StopGuard, type StopProps} from './TourGuard';
 
 function TextSection({title, text}: {title: string; text: LocalizedText}): ReactElement {
     return (
@@ -85,7 +85,7 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
 }
 
 export function StopDetailScreen(params: ScreenParams['Tour/StopDetail']): ReactElement {
-    return <StopGate {...params}>{stopProps => <StopDetail {...stopProps} />}</StopGate>;
+    return <StopGuard {...params}>{stopProps => <StopDetail {...stopProps} />}</StopGuard>;
 }
 
 const styles = StyleSheet.create({

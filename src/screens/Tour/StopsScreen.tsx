@@ -10,7 +10,7 @@ import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {formatStopResult} from './formatStopResult';
 import {OpeningBadge} from './OpeningBadge';
-import {TourGate, type TourProps} from './TourGate';
+import {TourGuard, type TourProps} from './TourGuard';
 import {useNextStop} from './useNextStop';
 
 function StopList({booking, content}: TourProps): ReactElement {
@@ -58,5 +58,5 @@ function StopList({booking, content}: TourProps): ReactElement {
 
 export function StopsScreen({bookingId}: ScreenParams['Tour/Stops']): ReactElement {
     useScreenTitle(useTranslation().t('tour.stops.title'));
-    return <TourGate bookingId={bookingId}>{tourProps => <StopList {...tourProps} />}</TourGate>;
+    return <TourGuard bookingId={bookingId}>{tourProps => <StopList {...tourProps} />}</TourGuard>;
 }

@@ -1,7 +1,7 @@
-import {canEditProgress, getLocalTime, summarizeWalk} from '@miette/domain';
+import {canEditProgress, getLocalTime, summarizeProgress} from '@miette/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BookingGate} from '../../components/BookingGate';
+import {BookingGuard} from '../../components/BookingGuard';
 import {Button} from '../../components/Button';
 import {Hero} from '../../components/Hero';
 import {Notice} from '../../components/Notice';
@@ -15,19 +15,19 @@ import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {canWriteReview} from '../../utils/canWriteReview';
 import {ReviewForm} from './complete/ReviewForm';
-import {WalkStats} from './complete/WalkStats';
+import {ProgressStats} from './complete/ProgressStats';
 
 function TourSummary({booking}: {booking: LocalBooking}): ReactElement {
     const {t} = useTranslation();
     const locale = useLocale();
     const isInProgress = canEditProgress(booking, useNow());
     const {closesAt, content, progress, tour} = booking;
-    const summary = content && summarizeWalk(content.stops, progress);
+    const summary = content && summarizeProgress(content.stops, progress);
     const remainingTastingCount = summary ? summary.tastingCount - summary.redeemedTastingCount : 0;
     return (
         <>
             <Hero icon="flag-checkered" title={t('tour.complete.heading')} message={tour.title[locale]} />
-            {summary && <WalkStats summary={summary} />}
+            {summary && <ProgressStats summary={summary} />}
             {isInProgress && remainingTastingCount > 0 && (
                 <Notice
                     tone="warning"
@@ -63,5 +63,5 @@ function TourComplete({booking}: {booking: LocalBooking}): ReactElement {
 
 export function TourCompleteScreen({bookingId}: ScreenParams['Tour/Complete']): ReactElement {
     useScreenTitle(useTranslation().t('tour.complete.title'));
-    return <BookingGate bookingId={bookingId}>{booking => <TourComplete booking={booking} />}</BookingGate>;
+    return <BookingGuard bookingId={bookingId}>{booking => <TourComplete booking={booking} />}</BookingGuard>;
 }

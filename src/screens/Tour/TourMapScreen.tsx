@@ -3,17 +3,17 @@ import {useCallback, useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {WalkProgress} from '../../components/TrailProgress';
+import {TourProgressBar} from '../../components/StepProgressBar';
 import type {ScreenParams} from '../../definitions/screens';
 import {useBooking} from '../../hooks/useBooking';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useIsScreenVisible, useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useServices} from '../../hooks/useServices';
 import {colors, spacing} from '../../styles/theme';
-import {EndOfWalkCard} from './map/EndOfWalkCard';
+import {EndOfTourCard} from './map/EndOfTourCard';
 import {NextStopCard} from './map/NextStopCard';
 import {RouteMap} from './map/RouteMap';
-import {TourGate, type TourProps} from './TourGate';
+import {TourGuard, type TourProps} from './TourGuard';
 import {useNextStop} from './useNextStop';
 
 function usePositionWatch(isEnabled: boolean): void {
@@ -56,7 +56,7 @@ function TourMap({booking, content}: TourProps): ReactElement {
         <>
             <View style={styles.header}>
                 <View style={styles.progress}>
-                    <WalkProgress stops={content.stops} progress={booking.progress} />
+                    <TourProgressBar stops={content.stops} progress={booking.progress} />
                 </View>
                 <IconButton
                     icon="format-list-numbered"
@@ -70,14 +70,14 @@ function TourMap({booking, content}: TourProps): ReactElement {
                 />
             </View>
             <RouteMap {...sharedProps} nextStop={nextStop} />
-            {nextStop ? <NextStopCard {...sharedProps} stop={nextStop} /> : <EndOfWalkCard booking={booking} />}
+            {nextStop ? <NextStopCard {...sharedProps} stop={nextStop} /> : <EndOfTourCard booking={booking} />}
         </>
     );
 }
 
 export function TourMapScreen({bookingId}: ScreenParams['Tour/Map']): ReactElement {
     useScreenTitle(useBooking(bookingId)?.tour.neighbourhood ?? '');
-    return <TourGate bookingId={bookingId}>{tourProps => <TourMap {...tourProps} />}</TourGate>;
+    return <TourGuard bookingId={bookingId}>{tourProps => <TourMap {...tourProps} />}</TourGuard>;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import {canEditProgress, findNextStop, type Stop} from '@miette/domain';
 import {useNow} from '../../hooks/useNow';
-import type {TourProps} from './TourGate';
+import type {TourProps} from './TourGuard';
 
 /** Returns null unless the tour is in progress. */
 export function useNextStop({booking, content}: TourProps): Stop | null {

@@ -24,7 +24,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
 import {colors, radii, spacing} from '../../../styles/theme';
 import {OpeningBadge} from '../OpeningBadge';
-import type {StopProps} from '../TourGate';
+import type {StopProps} from '../TourGuard';
 import {MapPanel} from './MapPanel';
 
 interface NextStopCardProps extends StopProps {

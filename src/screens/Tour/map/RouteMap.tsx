@@ -8,7 +8,7 @@ import {IconButton} from '../../../components/IconButton';
 import {useLocale} from '../../../hooks/useLocale';
 import {useServices} from '../../../hooks/useServices';
 import {colors, spacing} from '../../../styles/theme';
-import type {TourProps} from '../TourGate';
+import type {TourProps} from '../TourGuard';
 import {StopPin} from './StopPin';
 import {useMapCamera} from './useMapCamera';
 import {useMapStyle} from './useMapStyle';

@@ -49,25 +49,25 @@ export function QuizQuestionView({question, answerIndex, onAnswer}: QuizQuestion
             <View role="radiogroup" style={styles.choices}>
                 {choices.map((choice, choiceIndex) => {
                     const {icon, color, backgroundColor} = CHOICE_APPEARANCES[getChoiceResult(choiceIndex)];
-                    const isChosen = choiceIndex === answerIndex;
+                    const isSelected = choiceIndex === answerIndex;
                     return (
                         <Pressable
                             key={choiceIndex}
                             role="radio"
                             aria-label={choice[locale]}
-                            aria-checked={isChosen}
+                            aria-checked={isSelected}
                             disabled={isAnswered}
                             onPress={() => onAnswer(choiceIndex)}
                             style={({pressed}) => [
                                 styles.choice,
                                 {backgroundColor},
-                                isChosen && {borderColor: color},
+                                isSelected && {borderColor: color},
                                 pressed && styles.pressed,
                             ]}>
                             <Icon name={icon} size={24} color={color} />
                             <View style={styles.choiceText}>
                                 <AppText variant="strong">{choice[locale]}</AppText>
-                                {isChosen && (
+                                {isSelected && (
                                     <AppText variant="caption" color={color}>
                                         {feedback}
                                     </AppText>

@@ -9,7 +9,7 @@ import {AnnouncedNotice, ErrorNotice} from '../../../components/Notice';
 import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useServices} from '../../../hooks/useServices';
 import {formatAllergens} from '../../../utils/formatAllergens';
-import type {StopProps} from '../TourGate';
+import type {StopProps} from '../TourGuard';
 import {SwipeControl} from './SwipeControl';
 import {useStickerScan, type StickerScanner} from './useStickerScan';
 

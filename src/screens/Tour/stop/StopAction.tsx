@@ -11,7 +11,7 @@ import {MS_PER_SECOND, useNow} from '../../../hooks/useNow';
 import {useServices} from '../../../hooks/useServices';
 import {colors} from '../../../styles/theme';
 import {formatStopResult} from '../formatStopResult';
-import type {StopProps} from '../TourGate';
+import type {StopProps} from '../TourGuard';
 import {RedeemControls} from './RedeemControls';
 
 function ReopenVoucherButton({redeemedAt, onPress}: {redeemedAt: string; onPress(): void}): ReactElement | null {

@@ -1,4 +1,4 @@
-import {calculateQuizScore, hasArrivedAtStop, summarizeWalk} from '../../src';
+import {calculateQuizScore, hasArrivedAtStop, summarizeProgress} from '../../src';
 
 describe('hasArrivedAtStop', () => {
     it.each([
@@ -15,7 +15,7 @@ describe('calculateQuizScore', () => {
     });
 });
 
-describe('summarizeWalk', () => {
+describe('summarizeProgress', () => {
     const stops = [
         {id: 'bakery', type: 'food' as const, quizQuestions: []},
         {id: 'cheese', type: 'food' as const, quizQuestions: []},
@@ -29,7 +29,7 @@ describe('summarizeWalk', () => {
             {stopId: 'firstQuiz', quizScore: 2},
         ];
 
-        expect(summarizeWalk(stops, progress)).toEqual({
+        expect(summarizeProgress(stops, progress)).toEqual({
             stopCount: 4,
             doneStopCount: 2,
             tastingCount: 2,
@@ -40,7 +40,7 @@ describe('summarizeWalk', () => {
     });
 
     it('ignores progress on an archived stop', () => {
-        expect(summarizeWalk(stops, [{stopId: 'archived', quizScore: 3}])).toMatchObject({
+        expect(summarizeProgress(stops, [{stopId: 'archived', quizScore: 3}])).toMatchObject({
             doneStopCount: 0,
             quizScore: 0,
         });

@@ -8,13 +8,13 @@ import {useSignInAction} from '../hooks/useSignInAction';
 import {useUser} from '../hooks/useUser';
 import {EmptyState, LoadingState} from './StateViews';
 
-interface BookingGateProps {
+interface BookingGuardProps {
     bookingId: string;
     children(booking: LocalBooking): ReactElement;
 }
 
 /** Replaces a booking's screen when its user signs out, or another signs in, while the screen is open. */
-export function BookingGate({bookingId, children}: BookingGateProps): ReactElement {
+export function BookingGuard({bookingId, children}: BookingGuardProps): ReactElement {
     const {t} = useTranslation();
     const booking = useBooking(bookingId);
     const user = useUser();

@@ -14,8 +14,8 @@ import {setUpTestServer} from '../support/testServer';
 
 const server = setUpTestServer();
 
-describe('a walk offline with an expired token and a restart after every stop', () => {
-    async function walkOffline() {
+describe('a tour completed offline with an expired token and a restart after every stop', () => {
+    async function completeTourOffline() {
         const downloaded = await createDownloadedBooking(server);
         const {phone, bookingId, stops} = downloaded;
         await backdateToken(phone, 31);
@@ -28,7 +28,7 @@ describe('a walk offline with an expired token and a restart after every stop', 
     }
 
     it('completes on the phone', async () => {
-        const {app, bookingId} = await walkOffline();
+        const {app, bookingId} = await completeTourOffline();
 
         const booking = app.bookingStore.getBooking(bookingId);
         expect(booking.status).toBe('completed');
@@ -36,7 +36,7 @@ describe('a walk offline with an expired token and a restart after every stop', 
     });
 
     it('waits for a sign-in once the phone is online', async () => {
-        const {app, phone, bookingId} = await walkOffline();
+        const {app, phone, bookingId} = await completeTourOffline();
 
         await reconnectPhone(phone, app);
 
@@ -45,7 +45,7 @@ describe('a walk offline with an expired token and a restart after every stop', 
     });
 
     it('completes on the server after the same user signs in again', async () => {
-        const {app, api, phone, email, bookingId} = await walkOffline();
+        const {app, api, phone, email, bookingId} = await completeTourOffline();
         await reconnectPhone(phone, app);
 
         await signInWithCode(server, app, email);
@@ -57,7 +57,7 @@ describe('a walk offline with an expired token and a restart after every stop', 
     });
 });
 
-describe('a network that never answers', () => {
+describe('an unresponsive network', () => {
     it('starts and redeems before any request has settled', async () => {
         const {phone, bookingId, foodStops} = await createDownloadedBooking(server);
         const onRequestSettled = jest.fn();

@@ -1,7 +1,7 @@
 import {canAccessContent, type Stop, type TourContent} from '@miette/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BookingGate} from '../../components/BookingGate';
+import {BookingGuard} from '../../components/BookingGuard';
 import {EmptyState, ErrorState, LoadingState} from '../../components/StateViews';
 import type {LocalBooking} from '../../entities/LocalBooking';
 import {useContentLoader} from '../../hooks/useBooking';
@@ -31,19 +31,19 @@ function MissingContent({booking}: {booking: LocalBooking}): ReactElement {
     return loader.isError ? <ErrorState error={loader.error} onRetry={loader.refetch} /> : <LoadingState />;
 }
 
-interface TourGateProps {
+interface TourGuardProps {
     bookingId: string;
     children(tourProps: TourProps): ReactElement;
 }
 
 /** Renders `children` while the phone has the booking's stops and route. */
-export function TourGate({bookingId, children}: TourGateProps): ReactElement {
+export function TourGuard({bookingId, children}: TourGuardProps): ReactElement {
     return (
-        <BookingGate bookingId={bookingId}>
+        <BookingGuard bookingId={bookingId}>
             {booking =>
                 booking.content ? children({booking, content: booking.content}) : <MissingContent booking={booking} />
             }
-        </BookingGate>
+        </BookingGuard>
     );
 }
 
@@ -60,20 +60,20 @@ function RemovedStop(): ReactElement {
     );
 }
 
-interface StopGateProps {
+interface StopGuardProps {
     bookingId: string;
     stopId: string;
     children(stopProps: StopProps): ReactElement;
 }
 
 /** A content refresh can remove the stop that is open on screen. */
-export function StopGate({bookingId, stopId, children}: StopGateProps): ReactElement {
+export function StopGuard({bookingId, stopId, children}: StopGuardProps): ReactElement {
     return (
-        <TourGate bookingId={bookingId}>
+        <TourGuard bookingId={bookingId}>
             {tourProps => {
                 const stop = tourProps.content.stops.find(({id}) => id === stopId);
                 return stop ? children({...tourProps, stop}) : <RemovedStop />;
             }}
-        </TourGate>
+        </TourGuard>
     );
 }

@@ -1,4 +1,4 @@
-import type {WalkSummary} from '@miette/domain';
+import type {ProgressSummary} from '@miette/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,7 +21,7 @@ function Stat({label, value, total}: {label: string; value: number; total: numbe
     );
 }
 
-export function WalkStats({summary}: {summary: WalkSummary}): ReactElement {
+export function ProgressStats({summary}: {summary: ProgressSummary}): ReactElement {
     const {t} = useTranslation();
     return (
         <Card style={styles.card}>

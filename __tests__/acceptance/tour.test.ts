@@ -4,7 +4,7 @@ import {createDownloadedBooking, createPaidBooking, createStartedBooking} from '
 import {findRole, findText, getVisibleScreen, pressButton, renderApp} from '../support/renderApp';
 import {setUpTestServer} from '../support/testServer';
 import {
-    createWalkedBooking,
+    createBookingWithProgress,
     fillReview,
     launchBookingDetail,
     launchMap,
@@ -16,7 +16,7 @@ import {
     scanSticker,
     setNetworkMode,
     swipeToRedeem,
-} from '../support/walkActions';
+} from '../support/tourActions';
 
 const server = setUpTestServer();
 
@@ -133,7 +133,7 @@ describe('10. Reminder', () => {
 
 describe('11. Review moderation', () => {
     it('shows a review as pending to its author, and on Tour Detail only after approval', async () => {
-        const {api, phone, bookingId} = await createWalkedBooking(server, 4);
+        const {api, phone, bookingId} = await createBookingWithProgress(server, 4);
         await launchMap(phone);
         await pressButton('Finish tour');
 

@@ -11,7 +11,7 @@ import {useNow} from '../../../hooks/useNow';
 import {MapPanel} from './MapPanel';
 
 /** Replaces the next-stop card once every stop is done or the tour has closed. */
-export function EndOfWalkCard({booking}: {booking: LocalBooking}): ReactElement {
+export function EndOfTourCard({booking}: {booking: LocalBooking}): ReactElement {
     const {t} = useTranslation();
     const {pushScreen} = useNavigation();
     const hasLargeText = useHasLargeText();

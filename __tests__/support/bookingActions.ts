@@ -28,7 +28,7 @@ export async function openProfile(phone: FakePhone) {
     await selectTab('profile');
 }
 
-export async function chooseDate(date: string) {
+export async function selectDate(date: string) {
     const {formatLongDate, formatMonth} = createFormatters('en');
     await findRole('button', 'Next month');
     if (!getVisibleScreen().queryByRole('heading', {name: formatMonth(date)})) {
@@ -40,7 +40,7 @@ export async function chooseDate(date: string) {
 /** Fills in the open Booking form for two people, and presses Pay. */
 export async function submitBookingForm(date: string) {
     await pressButton('Add a person');
-    await chooseDate(date);
+    await selectDate(date);
     await pressControl('checkbox', ACKNOWLEDGEMENT_LABEL);
     await pressButton('Pay');
 }

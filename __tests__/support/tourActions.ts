@@ -13,7 +13,7 @@ import type {TestServer} from './testServer';
 const SWIPE_TRACK_WIDTH = 358;
 
 /** The booking's first `doneStopCount` stops are done and synced. The fixture tour has four. */
-export async function createWalkedBooking(server: TestServer, doneStopCount: number, options?: BookingOptions) {
+export async function createBookingWithProgress(server: TestServer, doneStopCount: number, options?: BookingOptions) {
     const started = await createStartedBooking(server, options);
     const services = await launchServices(started.phone);
     await completeStops(services, started.bookingId, started.stops.slice(0, doneStopCount));
@@ -52,7 +52,7 @@ export async function launchStop(phone: FakePhone, order: number) {
 }
 
 /** Opens the fixture's first food stop on a started booking. */
-export async function launchBakery(server: TestServer, options?: BookingOptions) {
+export async function launchFoodStop(server: TestServer, options?: BookingOptions) {
     const started = await createStartedBooking(server, options);
     const services = await launchStop(started.phone, 2);
     const listProgress = () => services.bookingStore.getBooking(started.bookingId).progress;
@@ -119,7 +119,7 @@ export function listHeadings() {
 }
 
 /** Returns the id of a copy of the fixture tour whose second stop opens during `ranges` every day. */
-export async function createTourWithBakeryHours(server: TestServer, ...ranges: [open: string, close: string][]) {
+export async function createTourWithShopHours(server: TestServer, ...ranges: [open: string, close: string][]) {
     const tourId = await copyTour(server);
     await editTour(server, tourId, tour => {
         tour.stops[1].weeklyHours = [0, 1, 2, 3, 4, 5, 6].flatMap(day =>

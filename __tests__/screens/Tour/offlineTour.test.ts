@@ -13,12 +13,12 @@ import {
     pressPin,
     setNetworkMode,
     swipeToRedeem,
-} from '../../support/walkActions';
+} from '../../support/tourActions';
 
 const server = setUpTestServer();
 
 describe('a downloaded tour', () => {
-    it('is walked offline with an expired token and a restart after every stop', async () => {
+    it('is completed offline with an expired token and a restart after every stop', async () => {
         const {api, email, phone, bookingId} = await createDownloadedBooking(server);
         await backdateToken(phone, 31);
         phone.network.setMode('offline');
@@ -54,7 +54,7 @@ describe('a downloaded tour', () => {
         expect(await listRedemptions(server, bookingId)).toMatchObject([{anomalyReason: null}, {anomalyReason: null}]);
     });
 
-    it('starts and shows a voucher while every request is still unanswered', async () => {
+    it('starts and shows a voucher while every request is pending', async () => {
         const {phone} = await createDownloadedBooking(server);
         const settledPaths: string[] = [];
         phone.network.setMode('unresponsive');
@@ -71,7 +71,7 @@ describe('a downloaded tour', () => {
         expect(settledPaths).toEqual([]);
     });
 
-    it('is redeemed in French', async () => {
+    it('redeems a tasting with the locale fr', async () => {
         const {phone} = await createStartedBooking(server);
         phone.locale = 'fr';
         phone.network.setMode('offline');

@@ -10,7 +10,7 @@ import {AppText} from './AppText';
 const DOT_SIZE = 12;
 const DOT_RADIUS = DOT_SIZE / 2;
 
-interface TrailProgressProps {
+interface StepProgressBarProps {
     label: string;
     /** Shown in place of `label` at a large text size. */
     shortLabel: string;
@@ -18,7 +18,7 @@ interface TrailProgressProps {
 }
 
 /** A progress bar drawn as the dotted trail, with one large dot for each step. */
-export function TrailProgress({label, shortLabel, doneFlags}: TrailProgressProps): ReactElement {
+export function StepProgressBar({label, shortLabel, doneFlags}: StepProgressBarProps): ReactElement {
     const hasLargeText = useHasLargeText();
     return (
         <View
@@ -64,12 +64,12 @@ export function TrailProgress({label, shortLabel, doneFlags}: TrailProgressProps
     );
 }
 
-export function WalkProgress({stops, progress}: {stops: Stop[]; progress: StopProgress[]}): ReactElement {
+export function TourProgressBar({stops, progress}: {stops: Stop[]; progress: StopProgress[]}): ReactElement {
     const {t} = useTranslation();
     const doneFlags = stops.map(stop => findStopProgress(progress, stop.id) !== null);
     const doneCount = doneFlags.filter(Boolean).length;
     const label = t('tour.progress', {count: doneCount, stopCount: stops.length});
-    return <TrailProgress label={label} shortLabel={`${doneCount}/${stops.length}`} doneFlags={doneFlags} />;
+    return <StepProgressBar label={label} shortLabel={`${doneCount}/${stops.length}`} doneFlags={doneFlags} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import {measureStraightLineM} from './routeDistance';
 
 export const ARRIVAL_RADIUS_M = 40;
 
-export interface WalkSummary {
+export interface ProgressSummary {
     stopCount: number;
     doneStopCount: number;
     tastingCount: number;
@@ -32,10 +32,10 @@ export function findStopProgress<Row extends Pick<StopProgress, 'stopId'>>(
 }
 
 /** Ignores the rows of `progress` whose stop has since been archived. */
-export function summarizeWalk(
+export function summarizeProgress(
     stops: (Pick<Stop, 'id' | 'type'> & {quizQuestions: unknown[]})[],
     progress: Pick<StopProgress, 'stopId' | 'quizScore'>[],
-): WalkSummary {
+): ProgressSummary {
     const doneStops = stops.filter(stop => findStopProgress(progress, stop.id));
     return {
         stopCount: stops.length,
