@@ -13,49 +13,49 @@ const BASE = {
     stops: [STOP_A, STOP_B, STOP_C],
 };
 
-function mergeChanges(localChanges, remoteChanges) {
+function mergeWithBase(localChanges, remoteChanges) {
     return mergeTourChanges({base: BASE, local: {...BASE, ...localChanges}, remote: {...BASE, ...remoteChanges}});
 }
 
-const mergeStops = (localStops, remoteStops) => mergeChanges({stops: localStops}, {stops: remoteStops}).values.stops;
+const mergeStops = (localStops, remoteStops) => mergeWithBase({stops: localStops}, {stops: remoteStops}).values.stops;
 
 describe('mergeTourChanges', () => {
     it('combines changes to the two languages of one text', () => {
-        const merge = mergeChanges({title: {en: 'Local', fr: 'Marais'}}, {title: {en: 'Marais', fr: 'Distant'}});
+        const merge = mergeWithBase({title: {en: 'Local', fr: 'Marais'}}, {title: {en: 'Marais', fr: 'Distant'}});
 
         expect(merge).toEqual({values: {...BASE, title: {en: 'Local', fr: 'Distant'}}, conflicts: []});
     });
 
     it('keeps the local value and reports the remote one when both changed a field', () => {
-        expect(mergeChanges({durationMin: 90}, {durationMin: 150})).toEqual({
+        expect(mergeWithBase({durationMin: 90}, {durationMin: 150})).toEqual({
             values: {...BASE, durationMin: 90},
-            conflicts: [{stopId: null, path: 'durationMin', remoteValue: 150}],
+            conflicts: [{path: 'durationMin', remoteValue: 150}],
         });
     });
 
     it('reports no conflict when both made the same change', () => {
-        expect(mergeChanges({durationMin: 90}, {durationMin: 90}).conflicts).toEqual([]);
+        expect(mergeWithBase({durationMin: 90}, {durationMin: 90}).conflicts).toEqual([]);
     });
 
     it('combines changes to different price tiers', () => {
-        const {values} = mergeChanges({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4000, 3300)});
+        const {values} = mergeWithBase({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4000, 3300)});
 
         expect(values.priceTiers).toEqual(createTiers(4200, 3300));
     });
 
     it('reports a price tier that both changed as a whole', () => {
-        const {conflicts} = mergeChanges({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4500, 3500)});
+        const {conflicts} = mergeWithBase({priceTiers: createTiers(4200, 3500)}, {priceTiers: createTiers(4500, 3500)});
 
-        expect(conflicts).toEqual([{stopId: null, path: 'priceTiers.0', remoteValue: createTiers(4500)[0]}]);
+        expect(conflicts).toEqual([{path: 'priceTiers.0', remoteValue: createTiers(4500)[0]}]);
     });
 
-    it('names the stop of a conflicting field', () => {
-        const {conflicts} = mergeChanges(
+    it("gives a stop's conflict the index that the stop has after the merge", () => {
+        const {conflicts} = mergeWithBase(
             {stops: [STOP_A, {...STOP_B, address: 'Local'}, STOP_C]},
-            {stops: [STOP_A, {...STOP_B, address: 'Remote'}, STOP_C]},
+            {stops: [STOP_A, STOP_C, {...STOP_B, address: 'Remote'}]},
         );
 
-        expect(conflicts).toEqual([{stopId: 'b', path: 'address', remoteValue: 'Remote'}]);
+        expect(conflicts).toEqual([{path: 'stops.2.address', remoteValue: 'Remote'}]);
     });
 
     it('applies a local edit to a stop that was moved remotely', () => {

@@ -16,9 +16,9 @@ export class BackOffice {
         return session;
     }
 
-    async sendRequest(token: string, path: string, body?: object) {
+    async sendRequest(token: string, path: string, body?: object, method = body ? 'POST' : 'GET') {
         const response = await fetch(this.server.apiUrl + path, {
-            method: body ? 'POST' : 'GET',
+            method,
             headers: {
                 authorization: `Bearer ${token}`,
                 'content-type': 'application/json',
@@ -32,8 +32,8 @@ export class BackOffice {
         return response.status === 204 ? null : response.json();
     }
 
-    async sendOperatorRequest(path: string, body?: object) {
-        return this.sendRequest((await this.server.signInOperator()).token, `/operator${path}`, body);
+    async sendOperatorRequest(path: string, body?: object, method?: string) {
+        return this.sendRequest((await this.server.signInOperator()).token, `/operator${path}`, body, method);
     }
 
     async getPublicJson(path: string) {

@@ -53,10 +53,8 @@ export async function signInByCode(page, server, email) {
     await clickButton(page, 'Sign in');
 }
 
-/** Follows a link, waits for the question about unsaved changes, and chooses to stay. */
+/** Follows a link and cancels the confirmation about unsaved changes. */
 export async function cancelNavigation(page, linkName) {
-    await Promise.all([
-        page.waitForEvent('dialog').then(dialog => dialog.dismiss()),
-        page.getByRole('link', {name: linkName}).click(),
-    ]);
+    await page.getByRole('link', {name: linkName}).click();
+    await clickButton(page, 'Keep editing');
 }

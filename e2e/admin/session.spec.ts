@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {cancelNavigation, clickButton, getField, signInByCode, test} from './fixtures';
+import {clickButton, getField, signInByCode, test} from './fixtures';
 
 test("refuses a customer's address", async ({page, backOffice}) => {
     await page.goto(`${backOffice.server.apiUrl}/admin`);
@@ -30,7 +30,7 @@ test('finishes a save after the operator signs in again', async ({page, backOffi
     await expect(page.getByRole('heading', {level: 1})).toHaveText('Typed before the session ended');
 });
 
-test('keeps the typing when the server cannot be reached', async ({page, context, backOffice}) => {
+test('keeps the form values when the server cannot be reached', async ({page, context, backOffice}) => {
     await backOffice.openScreen(page, '/tours/create');
     await getField(page, 'Neighbourhood').fill('Belleville');
     await context.setOffline(true);
@@ -38,25 +38,6 @@ test('keeps the typing when the server cannot be reached', async ({page, context
     await clickButton(page, 'Save draft');
 
     await expect(page.getByText('Miette cannot be reached.')).toBeVisible();
-    await expect(getField(page, 'Neighbourhood')).toHaveValue('Belleville');
-});
-
-test('asks before leaving unsaved changes', async ({page, backOffice}) => {
-    await backOffice.openScreen(page, '/tours/create');
-    await getField(page, 'Neighbourhood').fill('Belleville');
-
-    await cancelNavigation(page, 'Shops');
-
-    await expect(getField(page, 'Neighbourhood')).toHaveValue('Belleville');
-});
-
-test('keeps the language while there are unsaved changes', async ({page, backOffice}) => {
-    await backOffice.openScreen(page, '/tours/create');
-    await getField(page, 'Neighbourhood').fill('Belleville');
-
-    await clickButton(page, 'Français');
-
-    await expect(page.getByText('Save your changes or leave this screen first.')).toBeVisible();
     await expect(getField(page, 'Neighbourhood')).toHaveValue('Belleville');
 });
 

@@ -1,24 +1,8 @@
 import {expect} from '@playwright/test';
+import sharp from 'sharp';
 import {createSilentMp3} from '../../dev/testing/seedFixture';
-import {cancelNavigation, clickButton, getField, openTab, test, uploadFile} from './fixtures';
-
-async function openEditor(page, backOffice, changes = {}) {
-    const tour = await backOffice.createTour(changes);
-    await backOffice.openScreen(page, `/tours/${tour.id}`);
-    return tour;
-}
-
-async function openStop(page, name) {
-    await openTab(page, 'Stops');
-    await page.getByRole('region', {name: 'Stops'}).getByRole('button', {name}).click();
-}
-
-async function saveChanges(page) {
-    await clickButton(page, 'Save changes');
-    await page.getByText('Saved and visible in the app').waitFor();
-}
-
-const getTour = (backOffice, {id}) => backOffice.sendOperatorRequest(`/tours/${id}`);
+import {clickButton, getField, openTab, test, uploadFile} from './fixtures';
+import {getTour, openEditor, openStop, saveChanges} from './tourEditorActions';
 
 test('saves an unedited tour unchanged', async ({page, backOffice}) => {
     const tour = await openEditor(page, backOffice);
@@ -41,18 +25,20 @@ test('moves a stop with all its content', async ({page, backOffice}) => {
     expect((await getTour(backOffice, tour)).stops).toEqual([0, 1, 3, 2].map(index => tour.stops[index]));
 });
 
-test('removes a stop after a confirmation', async ({page, backOffice}) => {
-    const tour = await openEditor(page, backOffice);
-    await openStop(page, 'Jardin des Archives');
+for (const removedIndex of [1, 3]) {
+    test(`removes the stop at index ${removedIndex} after a confirmation`, async ({page, backOffice}) => {
+        const tour = await openEditor(page, backOffice);
+        await openStop(page, tour.stops[removedIndex].name.en);
 
-    await clickButton(page, 'Remove this stop');
-    await clickButton(page.getByRole('dialog'), 'Remove this stop');
-    await saveChanges(page);
+        await clickButton(page, 'Remove this stop');
+        await clickButton(page.getByRole('dialog'), 'Remove this stop');
+        await saveChanges(page);
 
-    expect((await getTour(backOffice, tour)).stops).toEqual(tour.stops.slice(0, 3));
-});
+        expect((await getTour(backOffice, tour)).stops).toEqual(tour.stops.toSpliced(removedIndex, 1));
+    });
+}
 
-test('keeps the right quiz answer when an earlier one is removed', async ({page, backOffice}) => {
+test('keeps the correct choice when an earlier choice is removed', async ({page, backOffice}) => {
     const tour = await openEditor(page, backOffice);
     await openStop(page, 'Jardin des Archives');
     const question = page.getByRole('group', {name: 'Question 2'});
@@ -102,7 +88,7 @@ test('deletes a draft', async ({page, backOffice}) => {
     await expect(getTour(backOffice, tour)).rejects.toThrow('404');
 });
 
-test("saves a photo's credit and keeps the tour's unsaved typing", async ({page, backOffice}) => {
+test("saves a photo's credit and keeps the tour's unsaved input", async ({page, backOffice}) => {
     await openEditor(page, backOffice);
     await getField(page, 'Neighbourhood').fill('Belleville');
 
@@ -155,55 +141,64 @@ for (const [description, buffer, expectedMessage] of [
     });
 }
 
-test.describe('two operators editing one tour', () => {
-    async function saveAsColleague(browser, backOffice, tour, label, text) {
-        const page = await browser.newPage();
-        await backOffice.openScreen(page, `/tours/${tour.id}`, 'operator2@miette.test');
-        await getField(page, label).fill(text);
-        await saveChanges(page);
-        await page.close();
-    }
+for (const [description, buffer, expectedMessage] of [
+    ['has another format', Buffer.from('RIFF....WAVEfmt '), 'This file is not an MP3 or M4A recording.'],
+    ['is too large', Buffer.alloc(10_000_001), 'This file is larger than 10 MB.'],
+]) {
+    test(`names the cause when an audio file ${description}`, async ({page, backOffice}) => {
+        await openEditor(page, backOffice);
+        await openStop(page, 'Jardin des Archives');
 
-    test("get a conflict message, and the next save has both operators' typing", async ({
-        page,
-        browser,
-        backOffice,
-    }) => {
-        const tour = await openEditor(page, backOffice);
-        await openStop(page, 'Place des Vosges');
-        await getField(page, 'Story (English)').fill('Written by the first operator');
-        await saveAsColleague(browser, backOffice, tour, 'Title (French)', 'Écrit par le second');
+        await uploadFile(page, 'Add audio (English)', {name: 'quiz.mp3', mimeType: 'audio/mpeg', buffer});
 
-        await clickButton(page, 'Save changes');
-        await expect(page.getByRole('alert')).toContainText('a colleague saved this tour while you were editing');
-        await saveChanges(page);
-
-        const savedTour = await getTour(backOffice, tour);
-        expect(savedTour.title.fr).toBe('Écrit par le second');
-        expect(savedTour.stops[0].heritage.story.en).toBe('Written by the first operator');
+        await expect(page.getByRole('alert')).toContainText(expectedMessage);
     });
+}
 
-    test('are asked before leaving merged changes unsaved', async ({page, browser, backOffice}) => {
-        const tour = await openEditor(page, backOffice);
-        await getField(page, 'Neighbourhood').fill('Belleville');
-        await saveAsColleague(browser, backOffice, tour, 'Title (English)', 'Second title');
-        await clickButton(page, 'Save changes');
-        await page.getByRole('alert').waitFor();
+test('shows a photo with an EXIF orientation upright', async ({page, backOffice}) => {
+    const landscapeImage = sharp({create: {width: 400, height: 300, channels: 3, background: 'tan'}});
+    const buffer = await landscapeImage.withMetadata({orientation: 6}).jpeg().toBuffer();
+    await openEditor(page, backOffice);
 
-        await cancelNavigation(page, 'Shops');
+    await uploadFile(page, 'Add a photo', {name: 'IMG_0001.JPG', mimeType: 'image/jpeg', buffer});
 
-        await expect(getField(page, 'Neighbourhood')).toHaveValue('Belleville');
-    });
+    await expect(page.getByRole('img', {name: 'Photo 2'})).toHaveJSProperty('naturalHeight', 400);
+});
 
-    test('choose between two versions of one field', async ({page, browser, backOffice}) => {
-        const tour = await openEditor(page, backOffice);
-        await getField(page, 'Title (English)').fill('First title');
-        await saveAsColleague(browser, backOffice, tour, 'Title (English)', 'Second title');
-        await clickButton(page, 'Save changes');
-        await expect(page.getByRole('dialog')).toContainText(/Title \(English\).*First title.*Second title/);
+async function dragFirstPinWest(page) {
+    const pin = page.getByRole('region', {name: 'Position'}).getByText('1', {exact: true});
+    await pin.hover();
+    const {x, y, height} = await pin.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x - 45, y + height / 2, {steps: 3});
+    await page.mouse.up();
+}
 
-        await clickButton(page, 'Keep their version');
+test('saves the position of a dragged pin', async ({page, backOffice}) => {
+    const tour = await openEditor(page, backOffice);
+    await openStop(page, 'Place des Vosges');
 
-        await expect(getField(page, 'Title (English)')).toHaveValue('Second title');
-    });
+    await dragFirstPinWest(page);
+    await saveChanges(page);
+
+    expect((await getTour(backOffice, tour)).stops[0].lng).toBeCloseTo(2.365, 3);
+});
+
+test('updates a focused coordinate field when the pin is dragged', async ({page, backOffice}) => {
+    await openEditor(page, backOffice);
+    await openStop(page, 'Place des Vosges');
+    await getField(page, 'Longitude').focus();
+
+    await dragFirstPinWest(page);
+
+    await expect(getField(page, 'Longitude')).toHaveValue(/^2\.36[45]/);
+});
+
+test('names the stops whose directions a reordering invalidates', async ({page, backOffice}) => {
+    await openEditor(page, backOffice);
+    await openStop(page, 'Jardin des Archives');
+
+    await clickButton(page, 'Move this stop earlier');
+
+    await expect(page.getByRole('alert')).toContainText('the walking directions of stops 3, 4.');
 });

@@ -12,7 +12,7 @@ export const authProvider: AuthProvider = {
     login: verifySignInCode,
     async logout() {
         if (getSession()) {
-            // The browser forgets the token even when the server cannot be reached to revoke it.
+            // The stored token is cleared even when the server cannot be reached to revoke it.
             await Promise.allSettled([sendRequest('POST', '/auth/sign-out')]);
             setSession(null);
         }

@@ -5,7 +5,15 @@ import {ConfirmDialog} from '../forms/FormDialog';
 import {useI18n} from '../hooks/useI18n';
 import {DialogButton} from './DialogButton';
 
-export function DeleteRecordButton({resource, id, name}: {resource: string; id: string; name: string}): ReactElement {
+interface DeleteRecordButtonProps {
+    resource: string;
+    id: string;
+    name: string;
+    /** Runs before the return to the list, which a dirty form would block. */
+    onDeleted?: () => void;
+}
+
+export function DeleteRecordButton({resource, id, name, onDeleted}: DeleteRecordButtonProps): ReactElement {
     const {translate} = useI18n();
     const dataProvider = useDataProvider();
     const notify = useNotify();
@@ -13,6 +21,7 @@ export function DeleteRecordButton({resource, id, name}: {resource: string; id: 
 
     async function deleteRecord(): Promise<void> {
         await dataProvider.delete(resource, {id});
+        onDeleted?.();
         notify('common.deleted', {type: 'success'});
         await navigate(`/${resource}`);
     }

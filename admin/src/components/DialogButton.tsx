@@ -5,7 +5,7 @@ interface DialogButtonProps extends ButtonProps {
     renderDialog: (closeDialog: () => void) => ReactNode;
 }
 
-/** Mounts the dialog only while it is open, so that its form starts afresh each time. */
+/** Mounts the dialog only while it is open, so that its form is reset each time. */
 export function DialogButton({renderDialog, ...buttonProps}: DialogButtonProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     return (

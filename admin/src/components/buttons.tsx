@@ -1,9 +1,11 @@
 import AddIcon from '@mui/icons-material/Add';
 import {Button, IconButton, Link, Tooltip, type ButtonProps, type SvgIcon} from '@mui/material';
+import {useMutation} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
+import {useNotify} from 'react-admin';
 import {Link as RouterLink} from 'react-router-dom';
-import {useAction} from '../hooks/useAction';
 import {useI18n} from '../hooks/useI18n';
+import {useReportSuccess} from '../hooks/useReportSuccess';
 import type {MessageKey} from '../locales/i18nProvider';
 
 export function CreateLinkButton({path, label}: {path: string; label: string}): ReactElement {
@@ -23,9 +25,17 @@ interface ActionButtonProps extends ButtonProps {
     successKey: MessageKey;
 }
 
+/** Sends a request that needs no form, and reports its result. */
 export function ActionButton({sendRequest, successKey, ...buttonProps}: ActionButtonProps): ReactElement {
-    const action = useAction(sendRequest, successKey);
-    return <Button loading={action.isPending} onClick={() => action.mutate()} {...buttonProps} />;
+    const {translateError} = useI18n();
+    const notify = useNotify();
+    const reportSuccess = useReportSuccess();
+    const mutation = useMutation({
+        mutationFn: sendRequest,
+        onSuccess: () => reportSuccess(successKey),
+        onError: error => notify('common.failure', {type: 'error', messageArgs: {reason: translateError(error)}}),
+    });
+    return <Button loading={mutation.isPending} onClick={() => mutation.mutate()} {...buttonProps} />;
 }
 
 interface TooltipButtonProps {

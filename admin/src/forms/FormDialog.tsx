@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useForm, type FieldValues} from 'react-hook-form';
 import {useI18n} from '../hooks/useI18n';
 import {SchemaForm, SubmitButton, SubmitError, type SchemaFormProps} from './SchemaForm';
+import {useReportUnsavedChanges} from './unsavedChangesStore';
 
 interface FormDialogProps<Values extends FieldValues> extends SchemaFormProps<Values> {
     title: string;
@@ -14,6 +15,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
     const {title, submitLabel, form, onSubmit, onClose, children} = props;
     const {translate} = useI18n();
     const {isDirty, isSubmitting} = form.formState;
+    useReportUnsavedChanges(isDirty);
 
     async function submitAndClose(values: Values): Promise<void> {
         await onSubmit(values);
@@ -21,7 +23,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
     }
 
     return (
-        // A stray click outside the dialog must not discard typing.
+        // A backdrop click or Escape must not discard a dirty form.
         <Dialog
             open
             fullWidth
@@ -36,7 +38,7 @@ export function FormDialog<Values extends FieldValues>(props: FormDialogProps<Va
                         <SubmitError />
                     </Stack>
                 </DialogContent>
-                <DialogActions sx={{px: 3, pb: 3}}>
+                <DialogActions>
                     <Button disabled={isSubmitting} onClick={onClose}>
                         {translate('common.cancel')}
                     </Button>

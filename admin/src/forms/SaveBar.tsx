@@ -1,19 +1,13 @@
-import {Card, Stack} from '@mui/material';
-import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
-import {useWarnWhenUnsavedChanges} from 'react-admin';
+import {alpha, Card, Stack} from '@mui/material';
+import type {ReactElement, ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
+import {colors} from '../styles/theme';
 import {SubmitError} from './SchemaForm';
-import {useUnsavedChangesStore} from './unsavedChangesStore';
+import {useReportUnsavedChanges} from './unsavedChangesStore';
 
 /** Keeps a page form's buttons and its error in view, and asks before leaving with unsaved changes. */
-export function SaveBar({children}: PropsWithChildren): ReactElement {
-    const {isDirty} = useFormState();
-    useWarnWhenUnsavedChanges(isDirty);
-    useEffect(() => {
-        useUnsavedChangesStore.setState({hasUnsavedChanges: isDirty});
-        return () => useUnsavedChangesStore.setState({hasUnsavedChanges: false});
-    }, [isDirty]);
-
+export function SaveBar({alerts, children}: {alerts?: ReactNode; children: ReactNode}): ReactElement {
+    useReportUnsavedChanges(useFormState().isDirty);
     return (
         <Card
             sx={{
@@ -25,9 +19,10 @@ export function SaveBar({children}: PropsWithChildren): ReactElement {
                 px: 3,
                 py: 1.5,
                 borderRadius: '16px 16px 0 0',
-                boxShadow: '0 0 24px #22201C26',
+                boxShadow: `0 0 24px ${alpha(colors.text, 0.15)}`,
             }}>
             <Stack spacing={1}>
+                {alerts}
                 <SubmitError />
                 <Stack
                     direction="row"

@@ -3,7 +3,7 @@ import type {z} from 'zod';
 import {useI18n} from '../hooks/useI18n';
 import {convertToFieldErrors, listSchemaProblems} from './fieldProblems';
 
-/** Unlike react-admin's `Form`, this reads `defaultValues` once, so a refetch never overwrites typing. */
+/** Unlike react-admin's `Form`, this reads `defaultValues` once, so a refetch never overwrites dirty fields. */
 export function useSchemaForm<Values extends FieldValues>(
     schema: z.ZodType<Values>,
     defaultValues: DefaultValues<NoInfer<Values>>,

@@ -4,7 +4,7 @@ import type {z} from 'zod';
 import {requestJson} from '../api/apiClient';
 
 export function useOperatorQuery<Result>(schema: z.ZodType<Result>, path: string): UseQueryResult<Result> {
-    // Nothing outlives its screen, so an editor never opens on a cached copy.
+    // `gcTime: 0` evicts the response on unmount, so an editor never opens on a cached copy.
     return useQuery({queryKey: ['operator', path], queryFn: () => requestJson(schema, 'GET', path), gcTime: 0});
 }
 

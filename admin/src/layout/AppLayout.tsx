@@ -2,6 +2,7 @@ import {Box, CssBaseline, Stack} from '@mui/material';
 import {Suspense, type PropsWithChildren, type ReactElement} from 'react';
 import {SessionExpiredDialog} from '../auth/SessionExpiredDialog';
 import {LoadingState} from '../components/QueryView';
+import {UnsavedChangesDialog} from '../forms/UnsavedChangesDialog';
 import {SideMenu} from './SideMenu';
 
 export function AppLayout({children}: PropsWithChildren): ReactElement {
@@ -15,6 +16,7 @@ export function AppLayout({children}: PropsWithChildren): ReactElement {
                 <Suspense fallback={<LoadingState />}>{children}</Suspense>
             </Box>
             <SessionExpiredDialog />
+            <UnsavedChangesDialog />
         </Stack>
     );
 }

@@ -1,13 +1,11 @@
 import {measureRouteLengthM, type Polyline} from '@miette/domain';
 import {MAX_ROUTE_LENGTH_M, MAX_ROUTE_POINT_COUNT} from '@miette/domain/operator';
-import {chunk, isEqual, round} from 'es-toolkit';
+import {chunk, isEqual} from 'es-toolkit';
 import simplify from 'simplify-js';
 import {CodedError} from '../utils/CodedError';
+import {roundCoordinate} from '../utils/coordinates';
 import {MAX_ROUTE_GAP_M} from './limits';
 import {readRouteLines} from './routeFile';
-
-/** About 10 cm. */
-const COORDINATE_DECIMAL_COUNT = 6;
 
 /** About 2 m, which also removes the GPS noise that would lengthen a recorded walk. */
 const INITIAL_TOLERANCE_DEGREES = 0.00002;
@@ -25,9 +23,7 @@ function joinLines(lines: Polyline[]): Polyline {
             );
         }
     });
-    const points: Polyline = lines
-        .flat()
-        .map(([lat, lng]) => [round(lat, COORDINATE_DECIMAL_COUNT), round(lng, COORDINATE_DECIMAL_COUNT)]);
+    const points: Polyline = lines.flat().map(([lat, lng]) => [roundCoordinate(lat), roundCoordinate(lng)]);
     return points.filter((point, index) => !isEqual(point, points[index - 1]));
 }
 

@@ -34,9 +34,10 @@ export const theme = createTheme({
     components: {
         MuiButton: {defaultProps: {disableElevation: true}, styleOverrides: {root: {flexShrink: 0}}},
         MuiCard: {defaultProps: {variant: 'outlined'}, styleOverrides: {root: {borderRadius: 16}}},
-        // Keeps a focused field clear of the save bar.
-        MuiCssBaseline: {styleOverrides: {html: {scrollPaddingBottom: 120}}},
+        // Keeps a focused field clear of the save bar and its alerts.
+        MuiCssBaseline: {styleOverrides: {html: {scrollPaddingBottom: 200}}},
         MuiDialog: {styleOverrides: {paper: {borderRadius: 16}}},
+        MuiDialogActions: {styleOverrides: {root: {padding: '8px 24px 24px'}}},
         MuiDialogTitle: {defaultProps: {variant: 'h2'}, styleOverrides: {root: {paddingTop: 24}}},
         MuiRating: {styleOverrides: {iconFilled: {color: colors.accent}}},
         MuiStack: {defaultProps: {useFlexGap: true}},

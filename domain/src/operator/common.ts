@@ -7,7 +7,7 @@ export const OPERATOR_TIMEZONE = 'Europe/Paris';
 
 export const MAX_PAGE_NUMBER = 200;
 export const MAX_ROWS_PER_PAGE = 1000;
-export const MAX_DATE_RANGE_DAYS = 366;
+const MAX_DATE_RANGE_DAYS = 366;
 
 /** `YYYY-MM`. */
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be a month in YYYY-MM format');

@@ -3,7 +3,7 @@ import {createTextSchema, idSchema} from '../schemas/common';
 
 export const MAX_PHOTO_BYTES = 20_000_000;
 export const MAX_AUDIO_BYTES = 10_000_000;
-export const MAX_CREDIT_LENGTH = 200;
+const MAX_CREDIT_LENGTH = 200;
 
 /** Response of the upload routes and of `GET /operator/media/:id`. */
 export const mediaSchema = z.object({id: idSchema, url: z.string(), credit: z.string().nullable()});

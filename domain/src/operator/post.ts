@@ -3,7 +3,7 @@ import {createTextSchema, idSchema, localeSchema, timestampSchema} from '../sche
 import {revisionSchema} from './common';
 import {MAX_NAME_LENGTH} from './tourInput';
 
-export const MAX_POST_BODY_LENGTH = 50_000;
+const MAX_POST_BODY_LENGTH = 50_000;
 
 /** Body of `POST /operator/posts`. */
 export const postInputSchema = z.object({

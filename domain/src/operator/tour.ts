@@ -22,10 +22,8 @@ export type TourSummary = z.infer<typeof tourSummarySchema>;
 
 /** Body of `PUT /operator/tours/:id`. */
 export const tourUpdateSchema = tourInputSchema.extend({revision: revisionSchema});
-export type TourUpdate = z.infer<typeof tourUpdateSchema>;
 
 const editableStopSchema = stopInputSchema.extend({stickerId: z.string().nullable()});
-export type EditableStop = z.infer<typeof editableStopSchema>;
 
 /** Response of `GET /operator/tours/:id` and of a save. */
 export const editableTourSchema = tourUpdateSchema.extend({id: idSchema, stops: z.array(editableStopSchema)});

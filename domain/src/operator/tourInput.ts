@@ -9,12 +9,13 @@ import {MAX_PARTY_SIZE, priceTierSchema, tourStatusSchema} from '../schemas/tour
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_SHORT_TEXT_LENGTH = 500;
-export const MAX_LONG_TEXT_LENGTH = 5000;
+const MAX_LONG_TEXT_LENGTH = 5000;
 /** The voucher shows the whole text without scrolling on the smallest phone. */
-export const MAX_TASTING_TEXT_LENGTH = 160;
+const MAX_TASTING_TEXT_LENGTH = 160;
 export const MAX_STOP_COUNT = 30;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CHOICE_COUNT = 6;
+export const MAX_OPENING_RANGES_PER_DAY = 4;
 export const MAX_ROUTE_POINT_COUNT = 5000;
 export const MAX_ROUTE_LENGTH_M = 50_000;
 
@@ -51,7 +52,7 @@ export const stopInputSchema = z.object({
     photoIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
     audioIds: z.object({en: idSchema.nullable(), fr: idSchema.nullable()}),
     transcript: longTextSchema.nullable(),
-    weeklyHours: z.array(openingRangeSchema).max(28),
+    weeklyHours: z.array(openingRangeSchema).max(7 * MAX_OPENING_RANGES_PER_DAY),
     shopId: idSchema.nullable(),
     tastingText: createTranslationSchema(MAX_TASTING_TEXT_LENGTH).nullable(),
     allergens: allergenDeclarationSchema.nullable(),

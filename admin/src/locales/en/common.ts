@@ -78,11 +78,12 @@ export const common = {
         rate_limited: 'Too many attempts. Wait a little and try again.',
         email_unavailable: 'The e-mail could not be sent. Try again in a moment.',
         edit_conflict:
-            'Not saved yet: a colleague saved this tour while you were editing. The form now holds their changes and yours. Check it and save again.',
+            'Not saved yet: a colleague saved this while you were editing. The form now holds their changes and yours. Check it and save again.',
         tour_incomplete: 'This tour has upcoming bookings, so it must stay complete, even as a draft.',
         tour_in_use: 'This tour has been booked, so it is kept for your accounts. It can stay a draft.',
         shop_in_use: 'This shop is or was part of a tour, so it cannot be deleted.',
-        date_unavailable: 'The tour cannot be booked on that day. Choose a day that is open in the calendar.',
+        date_unavailable:
+            'The tour cannot be booked on that day. It must be published, and the day open in the calendar.',
         booking_not_movable: 'A booking that is unpaid, started or cancelled cannot be moved.',
         booking_not_paid: 'This booking was never paid.',
         refund_exceeds_balance: 'That is more than what is left to refund.',
@@ -95,6 +96,20 @@ export const common = {
         route_discontinuous:
             'The lines in this file do not follow on: one starts more than %{maxGapM} m from the end of the one before. Export one continuous walk.',
         route_too_long: 'This route is longer than %{maxLengthKm} km. Check that you chose the right file.',
+    },
+    unsavedChanges: {
+        title: 'Leave without saving?',
+        hint: 'Your changes will be lost.',
+        leave: 'Leave',
+        stay: 'Keep editing',
+    },
+    conflict: {
+        title: 'You and a colleague changed the same thing',
+        hint: 'Choose the version to keep. To combine two texts, copy what you need before you choose.',
+        keepLocal: 'Keep my version',
+        keepRemote: 'Keep their version',
+        emptyValue: '(empty)',
+        nonTextValue: 'The form shows this version once you choose it.',
     },
     uploads: {
         tooLarge: 'This file is larger than %{maxMegabytes} MB. Choose a smaller one.',

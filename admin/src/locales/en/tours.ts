@@ -148,13 +148,12 @@ export const tours = {
             lock: 'Read the sticker back to check it, then lock it so that nobody can overwrite it.',
         },
     },
-    conflict: {
-        title: 'You and a colleague changed the same thing',
-        hint: 'Choose the version to keep. To combine two texts, copy what you need before you choose.',
-        keepLocal: 'Keep my version',
-        keepRemote: 'Keep their version',
-        emptyValue: '(empty)',
-        nonTextValue: 'The form shows this version once you choose it.',
-        priceTier: 'From %{smart_count} person: %{price} |||| From %{smart_count} people: %{price}',
-    },
+    priceTier: 'From %{smart_count} person: %{price} |||| From %{smart_count} people: %{price}',
+    shopReplaced:
+        'This stop still describes the previous shop. Before you save, check its allergens, tasting, name, address, pin, hours and photos.',
+    staleDirections:
+        'The order has changed. Check the route, and the walking directions of stop %{numbers}. |||| The order has changed. Check the route, and the walking directions of stops %{numbers}.',
+    closedDayBookings:
+        '%{smart_count} booking is on a day when this tour or one of its shops is closed. |||| %{smart_count} bookings are on days when this tour or one of its shops is closed.',
+    viewClosedDayBookings: 'Move or refund',
 };

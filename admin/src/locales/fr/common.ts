@@ -78,12 +78,13 @@ export const common = {
         rate_limited: 'Trop de tentatives. Patientez un peu et réessayez.',
         email_unavailable: 'L’e-mail n’a pas pu partir. Réessayez dans un instant.',
         edit_conflict:
-            'Pas encore enregistré : quelqu’un a modifié cette balade en même temps que vous. Le formulaire réunit ses modifications et les vôtres. Vérifiez-le et enregistrez à nouveau.',
+            'Pas encore enregistré : quelqu’un a modifié cette fiche en même temps que vous. Le formulaire réunit ses modifications et les vôtres. Vérifiez-le et enregistrez à nouveau.',
         tour_incomplete: 'Cette balade a des réservations à venir : elle doit rester complète, même en brouillon.',
         tour_in_use:
             'Cette balade a déjà été réservée : elle est conservée pour la comptabilité. Elle peut rester en brouillon.',
         shop_in_use: 'Ce commerce fait ou a fait partie d’une balade : il ne peut pas être supprimé.',
-        date_unavailable: 'La balade n’est pas réservable ce jour-là. Choisissez un jour ouvert dans le calendrier.',
+        date_unavailable:
+            'La balade n’est pas réservable ce jour-là. Elle doit être publiée, et le jour ouvert dans le calendrier.',
         booking_not_movable: 'Une réservation impayée, commencée ou annulée ne peut pas être déplacée.',
         booking_not_paid: 'Cette réservation n’a jamais été payée.',
         refund_exceeds_balance: 'Ce montant dépasse ce qu’il reste à rembourser.',
@@ -97,6 +98,20 @@ export const common = {
         route_discontinuous:
             'Les tracés de ce fichier ne se suivent pas : l’un commence à plus de %{maxGapM} m de la fin du précédent. Exportez un seul parcours continu.',
         route_too_long: 'Cet itinéraire dépasse %{maxLengthKm} km. Vérifiez que vous avez choisi le bon fichier.',
+    },
+    unsavedChanges: {
+        title: 'Quitter sans enregistrer ?',
+        hint: 'Vos modifications seront perdues.',
+        leave: 'Quitter',
+        stay: 'Continuer à modifier',
+    },
+    conflict: {
+        title: 'Vous avez modifié la même chose que quelqu’un d’autre',
+        hint: 'Choisissez la version à garder. Pour réunir deux textes, copiez ce qu’il vous faut avant de choisir.',
+        keepLocal: 'Garder ma version',
+        keepRemote: 'Garder sa version',
+        emptyValue: '(vide)',
+        nonTextValue: 'Le formulaire affiche cette version une fois choisie.',
     },
     uploads: {
         tooLarge: 'Ce fichier dépasse %{maxMegabytes} Mo. Choisissez-en un plus léger.',

@@ -153,14 +153,12 @@ export const tours = {
             lock: 'Relisez la pastille pour la vérifier, puis verrouillez-la pour que personne ne la modifie.',
         },
     },
-    conflict: {
-        title: 'Vous avez modifié la même chose que quelqu’un d’autre',
-        hint: 'Choisissez la version à garder. Pour réunir deux textes, copiez ce qu’il vous faut avant de choisir.',
-        keepLocal: 'Garder ma version',
-        keepRemote: 'Garder sa version',
-        emptyValue: '(vide)',
-        nonTextValue: 'Le formulaire affiche cette version une fois choisie.',
-        priceTier:
-            'À partir de %{smart_count} personne : %{price} |||| À partir de %{smart_count} personnes : %{price}',
-    },
+    priceTier: 'À partir de %{smart_count} personne : %{price} |||| À partir de %{smart_count} personnes : %{price}',
+    shopReplaced:
+        'Cette étape décrit encore l’ancien commerce. Avant d’enregistrer, vérifiez les allergènes, la dégustation, le nom, l’adresse, le repère, les horaires et les photos.',
+    staleDirections:
+        'L’ordre a changé. Vérifiez l’itinéraire, et les indications de trajet de l’étape %{numbers}. |||| L’ordre a changé. Vérifiez l’itinéraire, et les indications de trajet des étapes %{numbers}.',
+    closedDayBookings:
+        '%{smart_count} réservation tombe un jour de fermeture de cette balade ou de l’un de ses commerces. |||| %{smart_count} réservations tombent un jour de fermeture de cette balade ou de l’un de ses commerces.',
+    viewClosedDayBookings: 'Déplacer ou rembourser',
 };

@@ -14,6 +14,7 @@ import {Section} from '../../components/Section';
 import {StatusChip} from '../../components/StatusChip';
 import {useI18n} from '../../hooks/useI18n';
 import {useOperatorQuery} from '../../hooks/useOperatorQuery';
+import {getCalendarPath} from '../Calendar/calendarPath';
 
 const BookingsChart = lazy(async () => ({default: (await import('./BookingsChart')).BookingsChart}));
 
@@ -38,7 +39,7 @@ function LinkRow({path, label, children}: {path: string; label: string; children
 function TourDayRow({day, label}: {day: TourDay; label: string}): ReactElement {
     const {formatAttendance} = useI18n();
     return (
-        <LinkRow path={`/calendar?tourId=${day.tourId}&date=${day.date}`} label={label}>
+        <LinkRow path={getCalendarPath(day)} label={label}>
             <Typography variant="body2" color="textSecondary" sx={{flexShrink: 0, maxWidth: {xs: 112, sm: 'none'}}}>
                 {formatAttendance(day)}
             </Typography>

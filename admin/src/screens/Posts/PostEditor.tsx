@@ -8,8 +8,9 @@ import {
 } from '@miette/domain/operator';
 import DeleteIcon from '@mui/icons-material/DeleteOutline';
 import {Stack, Typography} from '@mui/material';
+import {omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {BooleanInput, useDataProvider} from 'react-admin';
+import {BooleanInput} from 'react-admin';
 import {useController, useWatch} from 'react-hook-form';
 import {useNavigate, useParams} from 'react-router-dom';
 import {TooltipButton} from '../../components/buttons';
@@ -20,17 +21,32 @@ import {QueryView} from '../../components/QueryView';
 import {Section} from '../../components/Section';
 import {PublicationChip} from '../../components/StatusChip';
 import {ChoiceInput} from '../../forms/ChoiceInput';
+import {ConflictDialog, describeScalarValue} from '../../forms/ConflictDialog';
 import {PhotoCard} from '../../forms/PhotoCard';
 import {SaveBar} from '../../forms/SaveBar';
 import {SchemaForm, SubmitButton} from '../../forms/SchemaForm';
 import {StringInput} from '../../forms/StringInput';
 import {UploadButton} from '../../forms/UploadButton';
 import {PHOTO_UPLOAD} from '../../forms/uploadTypes';
+import {useRecordEditor} from '../../forms/useRecordEditor';
 import {useSchemaForm} from '../../forms/useSchemaForm';
-import {useReportSuccess} from '../../hooks/useAction';
 import {useI18n} from '../../hooks/useI18n';
 import {useOperatorQuery} from '../../hooks/useOperatorQuery';
+import {useReportSuccess} from '../../hooks/useReportSuccess';
+import type {MessageKey} from '../../locales/i18nProvider';
 import {MarkdownPreview} from './MarkdownPreview';
+
+const FIELD_LABEL_KEYS: Record<string, MessageKey> = {
+    locale: 'posts.locale',
+    title: 'posts.postTitle',
+    bodyMarkdown: 'posts.body',
+    coverId: 'uploads.cover',
+    isPublished: 'posts.isPublished',
+};
+
+function convertToFormValues(post: EditablePost): PostInput {
+    return omit(post, ['id', 'revision', 'publishedAt']);
+}
 
 function CoverInput(): ReactElement {
     const {translate} = useI18n();
@@ -69,21 +85,17 @@ function PreviewSection(): ReactElement {
     );
 }
 
-function PostEditor({post}: {post: EditablePost | null}): ReactElement {
+function PostEditor({initialPost}: {initialPost: EditablePost | null}): ReactElement {
     const {translate, locale} = useI18n();
-    const dataProvider = useDataProvider();
     const reportSuccess = useReportSuccess();
     const navigate = useNavigate();
-    const form = useSchemaForm(
-        postInputSchema,
-        post ?? {locale, title: '', bodyMarkdown: '', coverId: null, isPublished: false},
-    );
+    const emptyPost = {locale, title: '', bodyMarkdown: '', coverId: null, isPublished: false};
+    const form = useSchemaForm(postInputSchema, initialPost ? convertToFormValues(initialPost) : emptyPost);
+    const editor = useRecordEditor({resource: 'posts', initialRecord: initialPost, form, convertToFormValues});
+    const post = editor.savedRecord;
 
-    async function savePost(data: PostInput): Promise<void> {
-        await (post
-            ? dataProvider.update('posts', {id: post.id, data, previousData: post})
-            : dataProvider.create('posts', {data}));
-        form.reset(data);
+    async function savePost(input: PostInput): Promise<void> {
+        await editor.saveRecord(input);
         reportSuccess('common.saved');
         await navigate('/posts');
     }
@@ -97,7 +109,9 @@ function PostEditor({post}: {post: EditablePost | null}): ReactElement {
             title={post?.title ?? translate('posts.create')}
             status={<PublicationChip isPublished={post?.isPublished ?? false} />}
             backPath="/posts"
-            actions={post && <DeleteRecordButton resource="posts" id={post.id} name={post.title} />}>
+            actions={
+                post && <DeleteRecordButton resource="posts" id={post.id} name={post.title} onDeleted={form.reset} />
+            }>
             <SchemaForm form={form} onSubmit={savePost}>
                 <Stack spacing={3} sx={{minHeight: 'calc(100vh - 132px)', justifyContent: 'space-between'}}>
                     <Columns template="3fr 2fr" gap={3}>
@@ -134,16 +148,22 @@ function PostEditor({post}: {post: EditablePost | null}): ReactElement {
                         <SubmitButton>{translate('common.save')}</SubmitButton>
                     </SaveBar>
                 </Stack>
+                <ConflictDialog
+                    conflicts={editor.conflicts}
+                    describeField={path => translate(FIELD_LABEL_KEYS[path])}
+                    describeValue={describeScalarValue}
+                    onResolve={editor.dismissConflict}
+                />
             </SchemaForm>
         </Page>
     );
 }
 
 export function PostCreateScreen(): ReactElement {
-    return <PostEditor post={null} />;
+    return <PostEditor initialPost={null} />;
 }
 
 export function PostEditScreen(): ReactElement {
     const query = useOperatorQuery(editablePostSchema, `/posts/${useParams().id}`);
-    return <QueryView query={query}>{post => <PostEditor key={post.id} post={post} />}</QueryView>;
+    return <QueryView query={query}>{post => <PostEditor key={post.id} initialPost={post} />}</QueryView>;
 }

@@ -12,8 +12,8 @@ import {StatusTabs} from '../../components/StatusTabs';
 import {FormDialog} from '../../forms/FormDialog';
 import {StringInput} from '../../forms/StringInput';
 import {useSchemaForm} from '../../forms/useSchemaForm';
-import {useReportSuccess} from '../../hooks/useAction';
 import {useI18n} from '../../hooks/useI18n';
+import {useReportSuccess} from '../../hooks/useReportSuccess';
 
 function moderateReview(reviewId: string, moderation: ReviewModeration): Promise<Response> {
     return sendOperatorRequest('POST', `/reviews/${reviewId}/moderation`, moderation);

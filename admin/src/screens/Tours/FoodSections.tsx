@@ -1,9 +1,9 @@
 import {shopSchema} from '@miette/domain/operator';
 import CopyIcon from '@mui/icons-material/ContentCopy';
-import {Box, Button, Stack, TextField, Typography} from '@mui/material';
-import type {ReactElement} from 'react';
+import {Alert, Box, Button, Stack, TextField, Typography} from '@mui/material';
+import type {ReactElement, ReactNode} from 'react';
 import {useNotify} from 'react-admin';
-import {useFormContext, useWatch} from 'react-hook-form';
+import {useFormContext, useFormState, useWatch} from 'react-hook-form';
 import {DialogButton} from '../../components/DialogButton';
 import {QueryView} from '../../components/QueryView';
 import {Section} from '../../components/Section';
@@ -53,6 +53,17 @@ function ShopInput({path}: StopPathProps): ReactElement {
     );
 }
 
+/** The stop keeps its other fields, and the previous shop's allergens would pass validation. */
+function ShopReplacementAlert({path}: StopPathProps): ReactNode {
+    const {translate} = useI18n();
+    const {id, shopId} = useWatch<TourFormValues, typeof path>({name: path});
+    const savedShopId = useFormState<TourFormValues>().defaultValues?.stops?.find(stop => stop?.id === id)?.shopId;
+    if (!savedShopId || savedShopId === shopId) {
+        return null;
+    }
+    return <Alert severity="warning">{translate('tours.shopReplaced')}</Alert>;
+}
+
 function StickerInstructions({stickerId}: {stickerId: string}): ReactElement {
     const {translate} = useI18n();
     const notify = useNotify();
@@ -95,6 +106,7 @@ export function FoodSections({path}: StopPathProps): ReactElement {
         <>
             <Section title={translate('tours.stopTypes.food')}>
                 <ShopInput path={path} />
+                <ShopReplacementAlert path={path} />
                 <TranslatedInput
                     source={`${path}.tastingText`}
                     label={translate('tours.fields.tastingText')}

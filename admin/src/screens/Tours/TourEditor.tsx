@@ -9,27 +9,28 @@ import {DeleteRecordButton} from '../../components/DeleteRecordButton';
 import {Page} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {PublicationChip} from '../../components/StatusChip';
+import {ConflictDialog} from '../../forms/ConflictDialog';
 import type {FieldProblem} from '../../forms/fieldProblems';
 import {SchemaForm} from '../../forms/SchemaForm';
 import {useIsUploading} from '../../forms/UploadButton';
 import {useI18n} from '../../hooks/useI18n';
 import {useOperatorQuery} from '../../hooks/useOperatorQuery';
-import {ConflictDialog} from './ConflictDialog';
+import {describeFieldValue} from './describeFieldValue';
 import {DetailsTab} from './DetailsTab';
 import {RouteTab} from './RouteTab';
 import {StopsTab} from './StopsTab';
 import type {TourFormValues} from './tourFormValues';
-import {listTourProblems} from './tourProblems';
+import {describeField, listTourProblems} from './tourProblems';
 import {TourSaveBar} from './TourSaveBar';
 import {EDITOR_TABS, useEditorLocation} from './useEditorLocation';
 import {useTourEditor} from './useTourEditor';
 
-function TourActions({tour}: {tour: EditableTour}): ReactElement {
+function TourActions({tour, onDeleted}: {tour: EditableTour; onDeleted: () => void}): ReactElement {
     const {translate, selectText} = useI18n();
     return (
         <>
             {tour.status === 'draft' && (
-                <DeleteRecordButton resource="tours" id={tour.id} name={selectText(tour.title)} />
+                <DeleteRecordButton resource="tours" id={tour.id} name={selectText(tour.title)} onDeleted={onDeleted} />
             )}
             <Button component={Link} to={`/calendar?tourId=${tour.id}`} variant="outlined" startIcon={<CalendarIcon />}>
                 {translate('calendar.title')}
@@ -40,11 +41,10 @@ function TourActions({tour}: {tour: EditableTour}): ReactElement {
 
 function TourEditor({initialTour}: {initialTour: EditableTour | null}): ReactElement {
     const i18n = useI18n();
-    const {form, savedTour, conflicts, dismissConflict, saveTour} = useTourEditor(initialTour);
+    const {form, savedRecord: savedTour, conflicts, dismissConflict, saveTour} = useTourEditor(initialTour);
     const {tab, stopIndex, showTab, showStop, showField} = useEditorLocation();
     const notify = useNotify();
     const isUploading = useIsUploading();
-    const isPublished = savedTour?.status === 'published';
 
     function showProblem({path, message}: FieldProblem): void {
         form.setError(path as FieldPath<TourFormValues>, {message});
@@ -59,9 +59,9 @@ function TourEditor({initialTour}: {initialTour: EditableTour | null}): ReactEle
     return (
         <Page
             title={savedTour ? i18n.selectText(savedTour.title) : i18n.translate('tours.create')}
-            status={<PublicationChip isPublished={isPublished} />}
+            status={<PublicationChip isPublished={savedTour?.status === 'published'} />}
             backPath="/tours"
-            actions={savedTour && <TourActions tour={savedTour} />}>
+            actions={savedTour && <TourActions tour={savedTour} onDeleted={form.reset} />}>
             <SchemaForm form={form} onSubmit={saveTour} onInvalid={showFirstProblem}>
                 <Stack spacing={3}>
                     <Tabs value={tab} onChange={(_event, selectedTab) => showTab(selectedTab)}>
@@ -80,9 +80,14 @@ function TourEditor({initialTour}: {initialTour: EditableTour | null}): ReactEle
                         {tab === 'route' && <RouteTab onSelectStop={showStop} />}
                         {tab === 'stops' && <StopsTab stopIndex={stopIndex} onSelectStop={showStop} />}
                     </Box>
-                    <TourSaveBar isPublished={isPublished} onSelectProblem={showProblem} />
+                    <TourSaveBar savedTour={savedTour} onSelectProblem={showProblem} />
                 </Stack>
-                <ConflictDialog conflicts={conflicts} onResolve={dismissConflict} />
+                <ConflictDialog
+                    conflicts={conflicts}
+                    describeField={describeField}
+                    describeValue={describeFieldValue}
+                    onResolve={dismissConflict}
+                />
             </SchemaForm>
         </Page>
     );

@@ -9,15 +9,16 @@ import {
     ScaleControl,
     Source,
     type MapProps,
+    type MapRef,
 } from '@vis.gl/react-maplibre';
-import {round} from 'es-toolkit';
 import {addProtocol, LngLatBounds, type StyleSpecification} from 'maplibre-gl';
 import {Protocol} from 'pmtiles';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {useI18n} from '../../hooks/useI18n';
 import {colors} from '../../styles/theme';
+import {roundCoordinate} from '../../utils/coordinates';
 import {StopNumber} from './StopNumber';
 import type {TourFormValues} from './tourFormValues';
 import {useCityMapStyle} from './useCityMapStyle';
@@ -75,13 +76,16 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
             }),
         }),
     });
+    const mapRef = useRef<MapRef>(null);
     const styleQuery = useCityMapStyle(city);
     const mapStyle = styleQuery.data ?? BLANK_STYLE;
 
-    function placeEditedStop({lat, lng}: Coordinates): void {
+    function setEditedStopPosition({lat, lng}: Coordinates): void {
         if (editedStopIndex !== undefined) {
-            setValue(`stops.${editedStopIndex}.lat`, round(lat, 6), {shouldDirty: true});
-            setValue(`stops.${editedStopIndex}.lng`, round(lng, 6), {shouldDirty: true});
+            // A drag leaves the focus where it was, and a focused `NumberInput` does not show a new value.
+            mapRef.current?.getCanvas().focus({preventScroll: true});
+            setValue(`stops.${editedStopIndex}.lat`, roundCoordinate(lat), {shouldDirty: true});
+            setValue(`stops.${editedStopIndex}.lng`, roundCoordinate(lng), {shouldDirty: true});
         }
     }
 
@@ -91,6 +95,7 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
                 sx={{height, borderRadius: 1.5, overflow: 'hidden', bgcolor: colors.neutralTint, isolation: 'isolate'}}>
                 {!styleQuery.isPending && (
                     <MapView
+                        ref={mapRef}
                         mapStyle={mapStyle}
                         initialViewState={getInitialViewState(mapStyle, polyline, pins)}
                         locale={{
@@ -102,7 +107,7 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
                         scrollZoom={false}
                         dragRotate={false}
                         renderWorldCopies={false}
-                        onClick={event => placeEditedStop(event.lngLat)}>
+                        onClick={event => setEditedStopPosition(event.lngLat)}>
                         <NavigationControl showCompass={false} />
                         <ScaleControl />
                         {polyline.length > 1 && <RouteLine polyline={polyline} />}
@@ -113,7 +118,7 @@ export function TourMap({height, editedStopIndex, onSelectStop}: TourMapProps): 
                                 longitude={lng}
                                 style={index === editedStopIndex ? EDITED_PIN_STYLE : undefined}
                                 draggable={index === editedStopIndex}
-                                onDragEnd={event => placeEditedStop(event.lngLat)}
+                                onDragEnd={event => setEditedStopPosition(event.lngLat)}
                                 onClick={() => onSelectStop?.(index)}>
                                 <StopNumber index={index} isHighlighted={index === editedStopIndex} />
                             </Marker>

@@ -1,5 +1,5 @@
 import type {TourStatus} from '@miette/domain';
-import {tourInputSchema} from '@miette/domain/operator';
+import {tourInputSchema, type EditableTour} from '@miette/domain/operator';
 import CheckIcon from '@mui/icons-material/CheckCircleOutline';
 import ChecklistIcon from '@mui/icons-material/Checklist';
 import {Box, Button, ListItemText, Menu, MenuItem, Stack, Typography} from '@mui/material';
@@ -9,6 +9,8 @@ import type {FieldProblem} from '../../forms/fieldProblems';
 import {SaveBar} from '../../forms/SaveBar';
 import {SubmitButton} from '../../forms/SchemaForm';
 import {useI18n} from '../../hooks/useI18n';
+import {ClosedDaysAlert} from './ClosedDaysAlert';
+import {StaleDirectionsAlert} from './StaleDirectionsAlert';
 import type {TourFormValues} from './tourFormValues';
 import {describeField, listTourProblems} from './tourProblems';
 
@@ -60,18 +62,29 @@ function PublicationChecklist({onSelectProblem}: {onSelectProblem: (problem: Fie
     );
 }
 
+function TourAlerts({savedTour}: {savedTour: EditableTour}): ReactElement {
+    return (
+        <>
+            {/* The key refetches the bookings after each save. */}
+            <ClosedDaysAlert key={savedTour.revision} tourId={savedTour.id} />
+            <StaleDirectionsAlert savedStops={savedTour.stops} />
+        </>
+    );
+}
+
 interface TourSaveBarProps {
-    isPublished: boolean;
+    savedTour: EditableTour | null;
     onSelectProblem: (problem: FieldProblem) => void;
 }
 
-export function TourSaveBar({isPublished, onSelectProblem}: TourSaveBarProps): ReactElement {
+export function TourSaveBar({savedTour, onSelectProblem}: TourSaveBarProps): ReactElement {
     const {translate} = useI18n();
     const {setValue} = useFormContext<TourFormValues>();
+    const isPublished = savedTour?.status === 'published';
     const currentStatus: TourStatus = isPublished ? 'published' : 'draft';
     const otherStatus: TourStatus = isPublished ? 'draft' : 'published';
     return (
-        <SaveBar>
+        <SaveBar alerts={savedTour && <TourAlerts savedTour={savedTour} />}>
             <Box sx={{mr: 'auto'}}>
                 <PublicationChecklist onSelectProblem={onSelectProblem} />
             </Box>

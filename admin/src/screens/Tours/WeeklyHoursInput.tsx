@@ -1,4 +1,5 @@
 import type {OpeningRange} from '@miette/domain';
+import {MAX_OPENING_RANGES_PER_DAY} from '@miette/domain/operator';
 import AddIcon from '@mui/icons-material/Add';
 import RemoveIcon from '@mui/icons-material/Close';
 import CopyIcon from '@mui/icons-material/ContentCopy';
@@ -12,17 +13,13 @@ import {useI18n} from '../../hooks/useI18n';
 import {WEEKDAYS_FROM_MONDAY} from '../../utils/weekdays';
 import {formatClosingTime, parseClosingTime} from './closingTime';
 
-const MAX_RANGES_PER_DAY = 4;
-
-function TimeField({
-    label,
-    value,
-    onChange,
-}: {
+interface TimeFieldProps {
     label: string;
     value: string;
     onChange: (time: string) => void;
-}): ReactElement {
+}
+
+function TimeField({label, value, onChange}: TimeFieldProps): ReactElement {
     const {translate} = useI18n();
     return (
         <TextField
@@ -80,7 +77,7 @@ function DayRow({day, ranges, isWeekEmpty, onChange, onCopyToWeek}: DayRowProps)
             <TooltipButton
                 label={translate('tours.hours.add')}
                 icon={AddIcon}
-                disabled={ranges.length >= MAX_RANGES_PER_DAY}
+                disabled={ranges.length >= MAX_OPENING_RANGES_PER_DAY}
                 onClick={() =>
                     onChange([...ranges, {day, open: ranges.length === 0 ? '09:00' : '15:00', close: '19:00'}])
                 }

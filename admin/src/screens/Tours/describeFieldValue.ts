@@ -1,6 +1,5 @@
 import {
     allergenSchema,
-    idSchema,
     LOCALES,
     measureRouteLengthM,
     openingRangeSchema,
@@ -8,7 +7,8 @@ import {
     priceTierSchema,
 } from '@miette/domain';
 import {quizQuestionInputSchema, type QuizQuestionInput} from '@miette/domain/operator';
-import {isPlainObject, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
+import {describeScalarValue} from '../../forms/ConflictDialog';
 import type {I18n} from '../../hooks/useI18n';
 
 function describeQuestion({prompt, choices, correctIndex}: QuizQuestionInput): string {
@@ -18,7 +18,7 @@ function describeQuestion({prompt, choices, correctIndex}: QuizQuestionInput): s
     ]).join('\n');
 }
 
-/** Returns the value of a tour's field as text. Photos, audio and shops, which are ids, have no text form. */
+/** Returns the value of a tour's field as text. */
 export function describeFieldValue(value: unknown, i18n: I18n): string {
     const {translate, formatDecimal, formatPrice, formatWeekday} = i18n;
     const polyline = polylineSchema.min(2).safeParse(value).data;
@@ -30,7 +30,7 @@ export function describeFieldValue(value: unknown, i18n: I18n): string {
     }
     const tier = priceTierSchema.safeParse(value).data;
     if (tier) {
-        return translate('tours.conflict.priceTier', {
+        return translate('tours.priceTier', {
             smart_count: tier.minParty,
             price: formatPrice(tier.pricePerPersonCents),
         });
@@ -50,7 +50,5 @@ export function describeFieldValue(value: unknown, i18n: I18n): string {
     if (allergen) {
         return translate(`allergens.${allergen}`);
     }
-    return isPlainObject(value) || idSchema.safeParse(value).success
-        ? translate('tours.conflict.nonTextValue')
-        : String(value ?? '');
+    return describeScalarValue(value, i18n);
 }

@@ -2,7 +2,7 @@ import type {LocalizedText} from '@miette/domain';
 import {OPERATOR_TIMEZONE, type EditableTour, type StopInput, type TourInput} from '@miette/domain/operator';
 import {omit} from 'es-toolkit';
 
-/** A stop keeps the fields of every type while it is edited, so that changing its type loses no typing. */
+/** A stop keeps the fields of every type while it is edited, so that changing its type discards no input. */
 export interface StopFormValues extends StopInput {
     transcript: LocalizedText;
     tastingText: LocalizedText;

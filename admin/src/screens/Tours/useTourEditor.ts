@@ -1,22 +1,16 @@
-import {editableTourSchema, type EditableTour} from '@miette/domain/operator';
-import {useState} from 'react';
+import type {EditableTour} from '@miette/domain/operator';
 import {useNotify} from 'react-admin';
 import {useForm, type ResolverResult, type UseFormReturn} from 'react-hook-form';
 import {useNavigate} from 'react-router-dom';
-import {requestJson} from '../../api/apiClient';
 import {convertToFieldErrors} from '../../forms/fieldProblems';
+import {useRecordEditor, type RecordEditor} from '../../forms/useRecordEditor';
 import {useI18n} from '../../hooks/useI18n';
-import {hasErrorCode} from '../../utils/CodedError';
-import {mergeTourChanges, type FieldConflict} from './mergeTourChanges';
+import {mergeTourChanges} from './mergeTourChanges';
 import {convertToFormValues, convertToTourInput, createEmptyTour, type TourFormValues} from './tourFormValues';
 import {listTourProblems} from './tourProblems';
 
-interface TourEditorState {
+interface TourEditorState extends Omit<RecordEditor<EditableTour>, 'saveRecord'> {
     form: UseFormReturn<TourFormValues>;
-    /** The version that the next save replaces. Null for a new tour. */
-    savedTour: EditableTour | null;
-    conflicts: FieldConflict[];
-    dismissConflict: (conflict: FieldConflict) => void;
     saveTour: (values: TourFormValues) => Promise<void>;
 }
 
@@ -24,8 +18,6 @@ export function useTourEditor(initialTour: EditableTour | null): TourEditorState
     const i18n = useI18n();
     const notify = useNotify();
     const navigate = useNavigate();
-    const [savedTour, setSavedTour] = useState(initialTour);
-    const [conflicts, setConflicts] = useState<FieldConflict[]>([]);
     const form = useForm<TourFormValues>({
         defaultValues: initialTour ? convertToFormValues(initialTour) : createEmptyTour(),
         resolver: (values): ResolverResult<TourFormValues> => {
@@ -36,49 +28,21 @@ export function useTourEditor(initialTour: EditableTour | null): TourEditorState
         },
     });
 
-    function adoptTour(tour: EditableTour): void {
-        setSavedTour(tour);
-        form.reset(convertToFormValues(tour));
-    }
+    const {saveRecord, ...editor} = useRecordEditor({
+        resource: 'tours',
+        initialRecord: initialTour,
+        form,
+        convertToFormValues,
+        mergeVersions: mergeTourChanges,
+    });
 
-    async function mergeRemoteChanges(baseTour: EditableTour): Promise<void> {
-        const remoteTour = await requestJson(editableTourSchema, 'GET', `/tours/${baseTour.id}`);
-        const merge = mergeTourChanges({
-            base: convertToFormValues(baseTour),
-            local: form.getValues(),
-            remote: convertToFormValues(remoteTour),
-        });
-        adoptTour(remoteTour);
-        form.reset(merge.values, {keepDefaultValues: true});
-        setConflicts(merge.conflicts);
-    }
-
-    async function updateTour(baseTour: EditableTour, values: TourFormValues): Promise<void> {
-        const body = {...convertToTourInput(values), revision: baseTour.revision};
-        try {
-            adoptTour(await requestJson(editableTourSchema, 'PUT', `/tours/${baseTour.id}`, body));
-        } catch (error) {
-            if (hasErrorCode(error, 'edit_conflict')) {
-                await mergeRemoteChanges(baseTour);
-            }
-            throw error;
+    async function saveTour(values: TourFormValues): Promise<void> {
+        const tour = await saveRecord(convertToTourInput(values));
+        notify(`tours.saved.${values.status}`, {type: 'success'});
+        if (!initialTour) {
+            await navigate(`/tours/${tour.id}`, {replace: true});
         }
     }
 
-    async function createTour(values: TourFormValues): Promise<void> {
-        const tour = await requestJson(editableTourSchema, 'POST', '/tours', convertToTourInput(values));
-        adoptTour(tour);
-        await navigate(`/tours/${tour.id}`, {replace: true});
-    }
-
-    return {
-        form,
-        savedTour,
-        conflicts,
-        dismissConflict: conflict => setConflicts(conflicts.filter(other => other !== conflict)),
-        async saveTour(values) {
-            await (savedTour ? updateTour(savedTour, values) : createTour(values));
-            notify(`tours.saved.${values.status}`, {type: 'success'});
-        },
-    };
+    return {...editor, form, saveTour};
 }
