@@ -61,15 +61,17 @@ for (const [buttonName, submitDialog, expectedFields, expectedSubject] of [
     });
 }
 
+function redeemStop(backOffice, booking, stopId) {
+    const redeemedAt = '2027-06-14T08:30:00.000Z';
+    const progress = [{stopId, state: 'done', completedAt: redeemedAt, redeemedAt, method: 'swipe', quizScore: null}];
+    return backOffice.sendRequest(booking.token, '/progress/sync', {bookingId: booking.id, progress});
+}
+
 test("shows a statement's total on screen and in the CSV", async ({page, backOffice}) => {
     const [, bakery] = (await backOffice.sendOperatorRequest(`/tours/${backOffice.server.tourId}`)).stops;
-    const redeemedAt = '2027-06-14T08:30:00.000Z';
-    const progress = [
-        {stopId: bakery.id, state: 'done', completedAt: redeemedAt, redeemedAt, method: 'swipe', quizScore: null},
-    ];
     for (const changes of [{}, {partySize: 3, expectedTotalCents: 10_500}]) {
         const booking = await backOffice.createPaidBooking(changes);
-        await backOffice.sendRequest(booking.token, '/progress/sync', {bookingId: booking.id, progress});
+        await redeemStop(backOffice, booking, bakery.id);
     }
     await backOffice.openScreen(page, `/shops/${bakery.shopId}`);
 
@@ -77,6 +79,18 @@ test("shows a statement's total on screen and in the CSV", async ({page, backOff
 
     await expect(page.getByRole('group', {name: 'Total to pay'})).toContainText('€12.50');
     expect(await readFile(await download.path(), 'utf8')).toContain('Boulangerie Aubépine,Total,,5,,12.50');
+});
+
+test("shows a redemption's anomalyReason on the statement", async ({page, backOffice}) => {
+    const cheeseStop = (await backOffice.sendOperatorRequest(`/tours/${backOffice.server.tourId}`)).stops[2];
+    const booking = await backOffice.createPaidBooking({date: '2027-06-15'});
+    await redeemStop(backOffice, booking, cheeseStop.id);
+
+    await backOffice.openScreen(page, `/shops/${cheeseStop.shopId}`);
+
+    await expect(page.getByRole('row', {name: booking.bookingReference})).toContainText(
+        'Outside the booked day or hours',
+    );
 });
 
 test("lists the bookings that a shop's closure affects", async ({page, backOffice}) => {

@@ -1,3 +1,4 @@
+export * from './anomalyDescriptions';
 export * from './booking';
 export * from './common';
 export * from './dashboard';

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {emailSchema} from '../schemas/account';
 import {createTextSchema, dateSchema, idSchema, localeSchema, timestampSchema} from '../schemas/common';
+import {anomalyReasonSchema} from '../schemas/progress';
 import {MAX_PRICE_CENTS} from '../schemas/tour';
 import {attendanceSchema, monthSchema, revisionSchema} from './common';
 import {MAX_NAME_LENGTH} from './tourInput';
@@ -39,6 +40,7 @@ export const statementLineSchema = z.object({
     /** The shop's rate when the redemption was stored. */
     ratePerPortionCents: z.int(),
     amountCents: z.int(),
+    anomalyReason: anomalyReasonSchema.nullable(),
 });
 export type StatementLine = z.infer<typeof statementLineSchema>;
 

@@ -101,15 +101,30 @@ describe('GET /operator/shops/:id/statements/:month/lines', () => {
 });
 
 describe('GET /operator/shops/:id/statements/:month/csv', () => {
+    // After each `redeemedAt`, which would otherwise be noted as a `future_timestamp`.
+    beforeEach(() => server.setClock('2027-06-14T10:00:00.000Z'));
+
     it('keeps a shop named =1+1 as text', async () => {
         const fixture = await createTourWithShop(server, '=1+1');
         const {bookingReference} = await redeemStop(fixture);
 
         expect((await getCsv(fixture.shopId, 'en')).split('\n')).toEqual([
-            '\ufeffShop,Redeemed (Paris time),Booking,Portions,Rate (EUR),Amount (EUR)',
-            `'=1+1,2027-06-14 11:00,${bookingReference},2,2.50,5.00`,
-            "'=1+1,Total,,2,,5.00",
+            '\ufeffShop,Redeemed (Paris time),Booking,Portions,Rate (EUR),Amount (EUR),Note',
+            `'=1+1,2027-06-14 11:00,${bookingReference},2,2.50,5.00,`,
+            "'=1+1,Total,,2,,5.00,",
             '',
+        ]);
+    });
+
+    it('marks only the second redemption of a stop as a duplicate', async () => {
+        const fixture = await createTourWithShop(server);
+        const {id, bookingReference} = await redeemStop(fixture);
+
+        await clients.customer.syncProgress(id, [createProgress(fixture.stop, '2027-06-14T09:05:00.000Z')]);
+
+        expect((await getCsv(fixture.shopId, 'en')).split('\n').slice(1, 3)).toEqual([
+            `Maison Test,2027-06-14 11:00,${bookingReference},2,2.50,5.00,`,
+            `Maison Test,2027-06-14 11:05,${bookingReference},2,2.50,5.00,Redeemed again on another phone`,
         ]);
     });
 
@@ -117,6 +132,6 @@ describe('GET /operator/shops/:id/statements/:month/csv', () => {
         const fixture = await createTourWithShop(server, 'Pain; "Crème"');
         await redeemStop(fixture);
 
-        expect(await getCsv(fixture.shopId, 'fr')).toContain('"Pain; ""Crème""";Total;;2;;5,00\n');
+        expect(await getCsv(fixture.shopId, 'fr')).toContain('"Pain; ""Crème""";Total;;2;;5,00;\n');
     });
 });

@@ -87,7 +87,9 @@ export class CreateBookings1799380200000 implements MigrationInterface {
             anomalyReason VARCHAR(30),
             needsReview BOOLEAN NOT NULL,
             UNIQUE KEY redemptions_replay (bookingId, stopId, redeemedAt, method),
-            KEY redemptions_statement (shopId, statementMonth, redeemedAt, id, bookingId, portionCount, ratePerPortionCents),
+            KEY redemptions_statement (
+                shopId, statementMonth, redeemedAt, id, bookingId, portionCount, ratePerPortionCents, anomalyReason
+            ),
             KEY redemptions_review (needsReview, id),
             FOREIGN KEY (bookingId) REFERENCES bookings (id),
             FOREIGN KEY (stopId) REFERENCES stops (id),

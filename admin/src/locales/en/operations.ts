@@ -1,3 +1,5 @@
+import {ANOMALY_DESCRIPTIONS} from '@miette/domain/operator';
+
 export const operations = {
     dashboard: {
         title: 'Dashboard',
@@ -29,14 +31,7 @@ export const operations = {
             failedEmails:
                 'Miette tried for about a day to send these e-mails. Send them again, or reach the recipient another way.',
         },
-        anomalyReasons: {
-            duplicate_redemption: 'Redeemed again on another phone',
-            booking_refunded: 'The booking was refunded',
-            booking_moved: 'The booking was moved to another day',
-            outside_window: 'Outside the booked day or hours',
-            future_timestamp: 'The phone’s clock was ahead',
-            stop_archived: 'The stop had been removed from the tour',
-        },
+        anomalyReasons: ANOMALY_DESCRIPTIONS.en,
         stop: 'Stop',
         reason: 'Reason',
         stripeReason: 'Stripe’s answer',

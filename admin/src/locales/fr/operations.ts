@@ -1,3 +1,5 @@
+import {ANOMALY_DESCRIPTIONS} from '@miette/domain/operator';
+
 export const operations = {
     dashboard: {
         title: 'Tableau de bord',
@@ -29,14 +31,7 @@ export const operations = {
             failedEmails:
                 'Miette a tenté d’envoyer ces e-mails pendant environ une journée. Renvoyez-les ou joignez le destinataire autrement.',
         },
-        anomalyReasons: {
-            duplicate_redemption: 'Validée une seconde fois sur un autre téléphone',
-            booking_refunded: 'La réservation était remboursée',
-            booking_moved: 'La réservation était déplacée à un autre jour',
-            outside_window: 'En dehors du jour ou des horaires réservés',
-            future_timestamp: 'L’horloge du téléphone était en avance',
-            stop_archived: 'L’étape avait été retirée de la balade',
-        },
+        anomalyReasons: ANOMALY_DESCRIPTIONS.fr,
         stop: 'Étape',
         reason: 'Motif',
         stripeReason: 'Réponse de Stripe',

@@ -1,6 +1,6 @@
 import {getMonth, statementSchema, type Statement, type StatementLine} from '@miette/domain/operator';
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import {Stack} from '@mui/material';
+import {Stack, Typography} from '@mui/material';
 import {useState, type ReactElement} from 'react';
 import {DataTable, ListBase} from 'react-admin';
 import {sendOperatorRequest} from '../../api/apiClient';
@@ -23,6 +23,20 @@ async function downloadFile(path: string, fileName: string): Promise<void> {
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);
+}
+
+function BookingCell({line}: {line: StatementLine}): ReactElement {
+    const {translate} = useI18n();
+    return (
+        <>
+            <RecordLink path={`/bookings/${line.bookingId}`}>{line.bookingReference}</RecordLink>
+            {line.anomalyReason && (
+                <Typography variant="body2" color="warning" sx={{overflowWrap: 'normal'}}>
+                    {translate(`alerts.anomalyReasons.${line.anomalyReason}`)}
+                </Typography>
+            )}
+        </>
+    );
 }
 
 function StatementView({statement, resource}: {statement: Statement; resource: string}): ReactElement {
@@ -55,12 +69,7 @@ function StatementView({statement, resource}: {statement: Statement; resource: s
                             label={translate('common.redeemedAt')}
                             render={line => formatTimestamp(line.redeemedAt)}
                         />
-                        <Column
-                            label={translate('common.booking')}
-                            render={line => (
-                                <RecordLink path={`/bookings/${line.bookingId}`}>{line.bookingReference}</RecordLink>
-                            )}
-                        />
+                        <Column label={translate('common.booking')} render={line => <BookingCell line={line} />} />
                         <Column label={translate('common.portions')} render={line => line.portionCount} align="right" />
                         <Column
                             label={translate('shops.statement.rate')}

@@ -1,5 +1,6 @@
 import {getLocalDate, getLocalTime, type Locale} from '@miette/domain';
 import {
+    ANOMALY_DESCRIPTIONS,
     OPERATOR_TIMEZONE,
     type ListPage,
     type ListQuery,
@@ -16,18 +17,33 @@ import {getShop} from './shopQueries';
 const CSV_FORMATS = {
     en: {
         delimiter: ',',
-        columns: ['Shop', 'Redeemed (Paris time)', 'Booking', 'Portions', 'Rate (EUR)', 'Amount (EUR)'],
+        columns: ['Shop', 'Redeemed (Paris time)', 'Booking', 'Portions', 'Rate (EUR)', 'Amount (EUR)', 'Note'],
     },
     fr: {
         delimiter: ';',
-        columns: ['Commerce', 'Validation (heure de Paris)', 'Réservation', 'Portions', 'Tarif (EUR)', 'Montant (EUR)'],
+        columns: [
+            'Commerce',
+            'Validation (heure de Paris)',
+            'Réservation',
+            'Portions',
+            'Tarif (EUR)',
+            'Montant (EUR)',
+            'Remarque',
+        ],
     },
 };
 
 /** The columns of the `redemptions_statement` index, in its order. */
 function createLineOptions(shopId: string, month: string): FindManyOptions<RedemptionRecord> {
     return {
-        select: {id: true, redeemedAt: true, bookingId: true, portionCount: true, ratePerPortionCents: true},
+        select: {
+            id: true,
+            redeemedAt: true,
+            bookingId: true,
+            portionCount: true,
+            ratePerPortionCents: true,
+            anomalyReason: true,
+        },
         where: {shopId, statementMonth: month},
         order: {redeemedAt: 'ASC', id: 'ASC'},
     };
@@ -83,8 +99,9 @@ export async function createStatementCsv(
         line.portionCount,
         euroFormat.format(line.ratePerPortionCents / 100),
         euroFormat.format(line.amountCents / 100),
+        line.anomalyReason && ANOMALY_DESCRIPTIONS[locale][line.anomalyReason],
     ]);
-    const totalRow = [shopName, 'Total', '', portionCount, '', euroFormat.format(totalCents / 100)];
+    const totalRow = [shopName, 'Total', '', portionCount, '', euroFormat.format(totalCents / 100), ''];
     // Without the byte-order mark, Excel misreads accents.
     return stringify([...rows, totalRow], {...CSV_FORMATS[locale], header: true, bom: true, escape_formulas: true});
 }
