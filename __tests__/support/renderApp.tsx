@@ -1,4 +1,4 @@
-import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
+import {act, cleanupAsync, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
 import {Dimensions, RefreshControl} from 'react-native';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {Navigation} from 'react-native-navigation';
@@ -36,7 +36,7 @@ async function stopRunningApp() {
     const {app, phone} = running;
     const networkMode = phone.network.mode;
     running = null;
-    cleanup();
+    await cleanupAsync();
     phone.network.setMode('offline');
     await app.services.backgroundTasks.waitUntilIdle();
     app.stopApp();
