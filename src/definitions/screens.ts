@@ -1,4 +1,4 @@
-import type {BookingRequest} from '@miette/domain';
+import type {BookingRequest, Stop} from '@miette/domain';
 
 type NoParams = Record<never, never>;
 
@@ -27,8 +27,14 @@ export interface ScreenParams {
     /** Always the root of a modal, where iOS has no back gesture to compete with the redeem swipe. */
     'Tour/StopDetail': StopParams;
     'Tour/Quiz': StopParams;
-    /** `onDone` is called after the voucher has closed. */
-    'Tour/Voucher': StopParams & {isReopened: boolean; onDone(): void};
+    /** `stop` and `redeemedAt` are passed by value, because a sync can change both before the screen mounts. */
+    'Tour/Voucher': BookingParams & {
+        stop: Stop;
+        redeemedAt: string;
+        isReopened: boolean;
+        /** Called after the voucher has closed. */
+        onDone(): void;
+    };
     'Tour/Help': BookingParams;
     'Tour/AllergyCard': NoParams;
     'Tour/Complete': BookingParams;

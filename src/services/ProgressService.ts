@@ -54,16 +54,17 @@ export class ProgressService {
         this.backgroundTasks.trackTask(this.reminders.requestPermissionIfEnabled());
     }
 
-    redeemTasting(bookingId: string, stopId: string, method: RedemptionMethod): Promise<void> {
+    /** Returns the `redeemedAt` that this phone has stored. */
+    redeemTasting(bookingId: string, stopId: string, method: RedemptionMethod): Promise<string> {
         return this.completeStop(bookingId, {stopId, method, quizScore: null});
     }
 
-    markVisited(bookingId: string, stopId: string): Promise<void> {
-        return this.completeStop(bookingId, {stopId, method: null, quizScore: null});
+    async markVisited(bookingId: string, stopId: string): Promise<void> {
+        await this.completeStop(bookingId, {stopId, method: null, quizScore: null});
     }
 
-    saveQuizScore(bookingId: string, stopId: string, quizScore: number): Promise<void> {
-        return this.completeStop(bookingId, {stopId, method: null, quizScore});
+    async saveQuizScore(bookingId: string, stopId: string, quizScore: number): Promise<void> {
+        await this.completeStop(bookingId, {stopId, method: null, quizScore});
     }
 
     /** Opening the tour's last stop allows "Finish tour" and the review. Opening another stop records nothing. */
@@ -79,10 +80,11 @@ export class ProgressService {
         }
     }
 
+    /** Returns `completedAt`. */
     private async completeStop(
         bookingId: string,
         result: Pick<StopProgress, 'stopId' | 'method' | 'quizScore'>,
-    ): Promise<void> {
+    ): Promise<string> {
         const booking = this.bookingStore.getBooking(bookingId);
         const now = this.clock.getNow();
         const completedAt = now.toISOString();
@@ -101,6 +103,7 @@ export class ProgressService {
                 syncState: 'local',
             });
         });
+        return completedAt;
     }
 
     private saveBookingProgress(

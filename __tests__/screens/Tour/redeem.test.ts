@@ -104,9 +104,31 @@ describe('swipe', () => {
         expect(phone.shownDialogs[0].message).toMatch(/^This shop is usually closed now/);
         expect(redeemTasting).not.toHaveBeenCalled();
     });
+
+    it('warns about a closed shop on the screen-reader action', async () => {
+        const tourId = await createTourWithShopHours(server, ['15:00', '20:00']);
+        const {phone} = await launchFoodStop(server, {tourId});
+        phone.confirmsDialogs = false;
+        const control = await findRole('button', 'Swipe to redeem');
+
+        await act(async () => fireEvent(control, 'accessibilityTap'));
+
+        expect(phone.shownDialogs[0].message).toMatch(/^This shop is usually closed now/);
+    });
 });
 
 describe('sticker', () => {
+    it('shows the scan error after a redemption has failed', async () => {
+        const {phone, stops, services} = await launchFoodStop(server);
+        jest.spyOn(services.progress, 'redeemTasting').mockRejectedValueOnce(new AppError('storage_full', ''));
+        await dragThumb(286, 0);
+        await findText(/^Your phone’s storage is full/);
+
+        await scanSticker(phone, {status: 'read', stickerId: stops[2].stickerId});
+
+        expect(await findText('This sticker belongs to another stop')).toBeOnTheScreen();
+    });
+
     it("redeems with the stop's own sticker", async () => {
         const {phone, stops, listProgress} = await launchFoodStop(server);
 

@@ -1,4 +1,5 @@
 import {act, waitFor, within} from '@testing-library/react-native';
+import type {Services} from '../../../src/services/createServices';
 import {refundBooking} from '../../support/backOffice';
 import {createCustomer} from '../../support/customers';
 import {launchServices} from '../../support/launchServices';
@@ -17,6 +18,26 @@ const server = setUpTestServer();
 
 function getStaffBlock() {
     return getVisibleScreen().getByTestId('staffBlock');
+}
+
+/** Reproduces a phone on which a sync finishes before the next modal has mounted. */
+function delayModalUntilSynced({adapters: {navigator}, backgroundTasks}: Services) {
+    const showModal = navigator.showModal.bind(navigator);
+    jest.spyOn(navigator, 'showModal').mockImplementationOnce(async (...modalArguments) => {
+        await backgroundTasks.waitUntilIdle();
+        await showModal(...modalArguments);
+    });
+}
+
+/** Opens a food stop that another phone redeems 3 minutes before this one, without this phone fetching that. */
+async function launchStopRedeemedRemotely() {
+    const {email, bookingId, stops, services} = await launchFoodStop(server);
+    await services.backgroundTasks.waitUntilIdle();
+    const otherApp = await launchServices((await createCustomer(server, email)).phone);
+    await completeStops(otherApp, bookingId, [stops[1]]);
+    await otherApp.backgroundTasks.waitUntilIdle();
+    await server.advanceClockTo('10:33');
+    return services;
 }
 
 describe('Voucher', () => {
@@ -100,16 +121,41 @@ describe('Voucher', () => {
     });
 
     it('tells staff when another phone has already redeemed the tasting', async () => {
-        const {email, bookingId, stops, services} = await launchFoodStop(server);
-        await act(() => services.backgroundTasks.waitUntilIdle());
-        const otherApp = await launchServices((await createCustomer(server, email)).phone);
-        await completeStops(otherApp, bookingId, [stops[1]]);
-        await otherApp.backgroundTasks.waitUntilIdle();
-        await server.advanceClockTo('10:33');
+        await launchStopRedeemedRemotely();
 
         await swipeToRedeem();
 
         expect(await findText(/^Réaffiché · validé il y a 3\smin$/)).toBeOnTheScreen();
+    });
+
+    it("tells staff about another phone's redemption when sync finishes before the screen mounts", async () => {
+        delayModalUntilSynced(await launchStopRedeemedRemotely());
+
+        await swipeToRedeem();
+
+        expect(getStaffBlock()).toHaveTextContent(/^Réaffiché · validé il y a 3\smin/);
+    });
+
+    it('opens when sync reports a refund before the screen mounts', async () => {
+        const {booking, services} = await launchFoodStop(server);
+        await services.backgroundTasks.waitUntilIdle();
+        await refundBooking(server, booking);
+        delayModalUntilSynced(services);
+
+        await swipeToRedeem();
+
+        expect(getStaffBlock()).toHaveTextContent(/Un croissant au beurre/);
+    });
+
+    it('stays valid after closesAt for a tasting redeemed in the last minute', async () => {
+        await launchFoodStop(server);
+        await server.advanceClockTo('17:59');
+        await swipeToRedeem();
+
+        await server.advanceClockTo('18:01');
+
+        await findRole('timer', /^18:01:00/);
+        expect(getStaffBlock()).toHaveTextContent(/^Bon Miette · déjà réglé/);
     });
 
     it('stays open when sync reports a refund', async () => {

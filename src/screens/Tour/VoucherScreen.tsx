@@ -1,6 +1,6 @@
 import {calculateVoucherAgeMin, findStopProgress, getLocalTime} from '@miette/domain';
 import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,7 +8,6 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/StateViews';
 import type {ScreenParams} from '../../definitions/screens';
-import type {LocalBooking} from '../../entities/LocalBooking';
 import {useBooking} from '../../hooks/useBooking';
 import {useLocale} from '../../hooks/useLocale';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -18,38 +17,21 @@ import {useWakeLock} from './useWakeLock';
 import {StaffBlock, type Voucher} from './voucher/StaffBlock';
 import {VoucherHeader} from './voucher/VoucherHeader';
 
-function findVoucher(booking: LocalBooking | null, stopId: string): Voucher | null {
-    const stop = booking?.content?.stops.find(({id}) => id === stopId);
-    const redeemedAt = booking && findStopProgress(booking.progress, stopId)?.redeemedAt;
-    return booking && stop && redeemedAt ? {booking, stop, redeemedAt} : null;
-}
-
-/** Only sign-out withdraws an open voucher. A content refresh or a refund that arrives at the counter does not. */
-function useVoucher(bookingId: string, stopId: string): Voucher | null {
-    const booking = useBooking(bookingId);
-    const voucher = findVoucher(booking, stopId);
-    const [initialVoucher] = useState(voucher);
-    return booking && (voucher ?? initialVoucher);
-}
-
 function VoucherContent({voucher, isReopened}: {voucher: Voucher; isReopened: boolean}): ReactElement {
     const {t} = useTranslation();
     const locale = useLocale();
     const now = useNow(MS_PER_SECOND);
     const {booking, stop, redeemedAt} = voucher;
     const {timezone} = booking.tour;
-    // Sync replaces `redeemedAt` when another phone redeemed first, and that phone has shown the voucher too.
-    const [initialRedeemedAt] = useState(redeemedAt);
-    const isRepeat = isReopened || redeemedAt !== initialRedeemedAt;
     const summaryLines = [
         stop.tastingText?.[locale],
         `${t('common.people', {count: booking.partySize})} · ${t('tour.stop.redeemedAt', {time: getLocalTime(redeemedAt, timezone)})}`,
-        isRepeat && t('tour.voucher.shownAgain', {minutes: calculateVoucherAgeMin(redeemedAt, now)}),
+        isReopened && t('tour.voucher.shownAgain', {minutes: calculateVoucherAgeMin(redeemedAt, now)}),
     ];
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <VoucherHeader now={now} tour={booking.tour} />
-            <StaffBlock voucher={voucher} isReopened={isRepeat} now={now} />
+            <StaffBlock voucher={voucher} isReopened={isReopened} now={now} />
             <View>
                 <AppText variant="strong" color={colors.onPrimary} style={styles.summary}>
                     {t('tour.voucher.instructions')}
@@ -64,15 +46,17 @@ function VoucherContent({voucher, isReopened}: {voucher: Voucher; isReopened: bo
     );
 }
 
-export function VoucherScreen({bookingId, stopId, isReopened, onDone}: ScreenParams['Tour/Voucher']): ReactElement {
+export function VoucherScreen(params: ScreenParams['Tour/Voucher']): ReactElement {
+    const {bookingId, stop, onDone} = params;
     const {t} = useTranslation();
     const insets = useSafeAreaInsets();
     const {dismissModal} = useNavigation();
-    const voucher = useVoucher(bookingId, stopId);
+    const booking = useBooking(bookingId);
     const dismissal = useMutation({mutationFn: dismissModal, onSuccess: () => onDone()});
     useWakeLock();
 
-    if (!voucher) {
+    // Only sign-out removes an open voucher. A content refresh or a refund does not.
+    if (!booking) {
         return (
             <EmptyState
                 icon="account-outline"
@@ -82,9 +66,12 @@ export function VoucherScreen({bookingId, stopId, isReopened, onDone}: ScreenPar
             />
         );
     }
+    // Sync replaces `redeemedAt` when another phone redeemed first, and that phone has shown the voucher too.
+    const redeemedAt = findStopProgress(booking.progress, stop.id)?.redeemedAt ?? params.redeemedAt;
+    const isReopened = params.isReopened || redeemedAt !== params.redeemedAt;
     return (
         <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md}]}>
-            <VoucherContent voucher={voucher} isReopened={isReopened} />
+            <VoucherContent voucher={{booking, stop, redeemedAt}} isReopened={isReopened} />
             <View style={styles.action}>
                 <Button
                     variant="clear"

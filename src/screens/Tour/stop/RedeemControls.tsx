@@ -68,20 +68,27 @@ function ScanMessage({isScanning, scanError}: StickerScanner): ReactElement {
     );
 }
 
-/** Calls `onRedeemed` after the redemption has committed. */
-export function RedeemControls({booking, content, stop, onRedeemed}: StopProps & {onRedeemed(): void}): ReactElement {
+interface RedeemControlsProps extends StopProps {
+    /** Called after the redemption has committed. */
+    onRedeemed(redeemedAt: string): void;
+}
+
+export function RedeemControls({booking, content, stop, onRedeemed}: RedeemControlsProps): ReactElement {
     const {t} = useTranslation();
     const {adapters, backgroundTasks, progress} = useServices();
     const redemption = useMutation({
         mutationFn: (method: RedemptionMethod) => progress.redeemTasting(booking.id, stop.id, method),
-        onSuccess: () => onRedeemed(),
+        onSuccess: redeemedAt => onRedeemed(redeemedAt),
     });
     const scanner = useStickerScan(content.stops, stop.id, () => redemption.mutate('nfc'));
 
-    async function confirmRedemption(message: string): Promise<void> {
+    const isShopClosedNow = (): boolean =>
+        isShopClosed(getStopOpeningState(stop, booking.tour.timezone, adapters.clock.getNow()));
+
+    async function confirmRedemption(): Promise<void> {
         const isConfirmed = await adapters.dialogs.confirmAction({
             title: t('tour.redeem.confirmTitle'),
-            message,
+            message: t(isShopClosedNow() ? 'tour.redeem.confirmClosedShop' : 'tour.redeem.confirmMessage'),
             confirmLabel: t('tour.redeem.confirm'),
             cancelLabel: t('common.cancel'),
         });
@@ -90,10 +97,10 @@ export function RedeemControls({booking, content, stop, onRedeemed}: StopProps &
         }
     }
 
-    // A tasting redeemed at a closed door would be lost, but the listed hours may also be wrong.
+    // A redemption at a closed shop forfeits the tasting, but `weeklyHours` may also be outdated.
     function handleSwipe(): void {
-        if (isShopClosed(getStopOpeningState(stop, booking.tour.timezone, adapters.clock.getNow()))) {
-            backgroundTasks.trackTask(confirmRedemption(t('tour.redeem.confirmClosedShop')));
+        if (isShopClosedNow()) {
+            backgroundTasks.trackTask(confirmRedemption());
         } else {
             redemption.mutate('swipe');
         }
@@ -102,7 +109,8 @@ export function RedeemControls({booking, content, stop, onRedeemed}: StopProps &
     return (
         <>
             <AllergenSummary stop={stop} />
-            {redemption.error ? <ErrorNotice error={redemption.error} /> : <ScanMessage {...scanner} />}
+            <ErrorNotice error={redemption.error} />
+            <ScanMessage {...scanner} />
             <StickerButton {...scanner} />
             <SwipeControl
                 label={t('tour.redeem.swipe')}
@@ -110,7 +118,7 @@ export function RedeemControls({booking, content, stop, onRedeemed}: StopProps &
                 actionLabel={t('tour.redeem.confirm')}
                 isDisabled={redemption.isPending}
                 onSwipe={handleSwipe}
-                onActivate={() => backgroundTasks.trackTask(confirmRedemption(t('tour.redeem.confirmMessage')))}
+                onActivate={() => backgroundTasks.trackTask(confirmRedemption())}
             />
         </>
     );

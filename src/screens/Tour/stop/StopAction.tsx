@@ -46,20 +46,24 @@ export function StopAction(stopProps: StopProps): ReactElement {
     const {t} = useTranslation();
     const now = useNow();
     const {dismissModal, pushScreen, showModal} = useNavigation();
-    const params = {bookingId: booking.id, stopId: stop.id};
+    const bookingId = booking.id;
     const row = findStopProgress(booking.progress, stop.id);
-    const showVoucher = (options: {isReopened: boolean}): Promise<void> =>
-        showModal('Tour/Voucher', {...params, ...options, onDone: dismissModal}, {isFullScreen: true});
+    const showVoucher = (options: {redeemedAt: string; isReopened: boolean}): Promise<void> =>
+        showModal('Tour/Voucher', {bookingId, stop, ...options, onDone: dismissModal}, {isFullScreen: true});
 
     if (row) {
+        const {redeemedAt} = row;
         return (
             <>
                 <IconText icon="check-circle" variant="strong" color={colors.valid}>
                     {formatStopResult(t, stop, row, booking.tour.timezone)}
                 </IconText>
                 <SyncStatus syncState={row.syncState} />
-                {row.redeemedAt !== null && (
-                    <ReopenVoucherButton redeemedAt={row.redeemedAt} onPress={() => showVoucher({isReopened: true})} />
+                {redeemedAt !== null && (
+                    <ReopenVoucherButton
+                        redeemedAt={redeemedAt}
+                        onPress={() => showVoucher({redeemedAt, isReopened: true})}
+                    />
                 )}
             </>
         );
@@ -73,10 +77,20 @@ export function StopAction(stopProps: StopProps): ReactElement {
     }
     switch (stop.type) {
         case 'food':
-            return <RedeemControls {...stopProps} onRedeemed={() => showVoucher({isReopened: false})} />;
+            return (
+                <RedeemControls
+                    {...stopProps}
+                    onRedeemed={redeemedAt => showVoucher({redeemedAt, isReopened: false})}
+                />
+            );
         case 'heritage':
             return <MarkVisitedButton {...stopProps} />;
         case 'quiz':
-            return <Button label={t('tour.quiz.start')} onPress={() => pushScreen('Tour/Quiz', params)} />;
+            return (
+                <Button
+                    label={t('tour.quiz.start')}
+                    onPress={() => pushScreen('Tour/Quiz', {bookingId, stopId: stop.id})}
+                />
+            );
     }
 }
