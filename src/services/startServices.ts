@@ -66,7 +66,12 @@ export function startServices(services: Services): Unsubscribe {
     let wasConnected = true;
     const updateReminders = (): void => backgroundTasks.trackTask(reminders.updateReminders());
 
-    i18n.on('languageChanged', updateReminders);
+    const handleLanguageChange = (): void => {
+        updateReminders();
+        // The stop's player switches to the other language's file, and could no longer pause this one.
+        backgroundTasks.trackTask(services.narration.stopNarration());
+    };
+    i18n.on('languageChanged', handleLanguageChange);
     const subscriptions = [
         persistQueryClientSubscribe(createPersistOptions(services.queryClient, adapters)),
         bookingStore.state.subscribe((_current, previous) => {
@@ -107,7 +112,7 @@ export function startServices(services: Services): Unsubscribe {
 
     return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
-        i18n.off('languageChanged', updateReminders);
+        i18n.off('languageChanged', handleLanguageChange);
         downloads.retryTimer.stopTimer();
         services.sync.retryTimer.stopTimer();
     };

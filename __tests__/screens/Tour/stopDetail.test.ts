@@ -115,6 +115,17 @@ describe('audio', () => {
         expect(phone.audioPlayer.status).toBe('paused');
     });
 
+    it('stops when the language changes', async () => {
+        const {phone} = await createStartedBooking(server);
+        const {settings} = await launchStop(phone, 1);
+        await pressButton('Play audio');
+        await findRole('button', 'Pause audio');
+
+        await settings.updateSettings({language: 'fr'});
+
+        expect(phone.audioPlayer.status).toBe('idle');
+    });
+
     it('shows "Audio unavailable" in place of the player, and keeps the transcript', async () => {
         const {phone} = await createStartedBooking(server);
         phone.audioPlayer.canLoadTrack = false;
