@@ -56,6 +56,17 @@ describe('My Tours', () => {
         expect(await findText('Flavours of the Marais')).toBeOnTheScreen();
     });
 
+    it('distinguishes two equal bookings on one date by bookingReference', async () => {
+        const customer = await createCustomer(server);
+        const first = await createPaidBooking(server, {customer, partySize: 4});
+        const second = await createPaidBooking(server, {customer, partySize: 4});
+
+        await launchMyTours(customer.phone);
+
+        expect(await findText(`Booking ${first.booking.bookingReference}`)).toBeOnTheScreen();
+        expect(await findText(`Booking ${second.booking.bookingReference}`)).toBeOnTheScreen();
+    });
+
     it('lists bookings under Current, Upcoming and Past', async () => {
         const customer = await createCustomer(server);
         await createPaidBooking(server, {customer});

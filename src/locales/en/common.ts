@@ -11,6 +11,7 @@ export const common = {
     loading: 'Loading',
     retry: 'Try again',
     signIn: 'Sign in',
+    bookingReference: 'Booking {{reference}}',
     cityTime: '{{city}} time',
     openingWindow: '{{openTime}}–{{closeTime}}, {{city}} time',
     people_one: '{{count}} person',

@@ -55,7 +55,6 @@ export const profile = {
         visitorIntro: 'A question? Write to us. We’ll ask you to sign in so that we can reply by e-mail.',
         offline: 'You’re offline. We’ll send your message when you’re connected again.',
         visitorOffline: 'You’re offline. We’ll keep what you write until you can sign in.',
-        attachedBooking: 'Booking {{reference}}',
         subject: 'Subject',
         subjectRequired: 'Enter a subject.',
         body: 'Message',

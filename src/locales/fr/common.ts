@@ -12,6 +12,7 @@ export const common: typeof en.common = {
     loading: 'Chargement',
     retry: 'Réessayer',
     signIn: 'Se connecter',
+    bookingReference: 'Réservation {{reference}}',
     cityTime: 'heure de {{city}}',
     openingWindow: '{{openTime}}–{{closeTime}}, heure de {{city}}',
     people_one: '{{count}} personne',

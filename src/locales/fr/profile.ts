@@ -62,7 +62,6 @@ export const profile: typeof en.profile = {
             'Une question\u00a0? Écrivez-nous. Nous vous demanderons de vous connecter pour vous répondre par e-mail.',
         offline: 'Vous êtes hors ligne. Votre message partira dès le retour du réseau.',
         visitorOffline: 'Vous êtes hors ligne. Nous gardons votre texte jusqu’à ce que vous puissiez vous connecter.',
-        attachedBooking: 'Réservation {{reference}}',
         subject: 'Objet',
         subjectRequired: 'Indiquez un objet.',
         body: 'Message',

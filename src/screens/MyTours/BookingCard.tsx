@@ -45,6 +45,9 @@ function BookingCardView({booking, now, isFeatured}: BookingCardProps): ReactEle
                 <AppText variant="caption" color={colors.secondaryText}>
                     {`${formatShortDate(booking.date)} · ${t('common.people', {count: booking.partySize})}`}
                 </AppText>
+                <AppText variant="caption" color={colors.secondaryText}>
+                    {t('common.bookingReference', {reference: booking.bookingReference})}
+                </AppText>
                 {isFeatured && booking.content && (
                     <TourProgressBar stops={booking.content.stops} progress={booking.progress} />
                 )}

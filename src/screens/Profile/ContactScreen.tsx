@@ -38,7 +38,7 @@ function AttachedBooking({bookingId}: {bookingId: string}): ReactElement | null 
             <ListGroup>
                 <ListRow
                     icon="paperclip"
-                    title={t('profile.contact.attachedBooking', {reference: booking.bookingReference})}
+                    title={t('common.bookingReference', {reference: booking.bookingReference})}
                     subtitle={`${booking.tour.title[locale]} · ${formatShortDate(booking.date)}`}
                 />
             </ListGroup>
