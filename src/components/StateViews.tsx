@@ -4,7 +4,7 @@ import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorMessage} from '../hooks/useErrorMessage';
 import {colors, spacing} from '../styles/theme';
-import {hasErrorCode} from '../utils/AppError';
+import {hasErrorCode, isConnectionError} from '../utils/AppError';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Hero, type HeroProps} from './Hero';
@@ -40,7 +40,7 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}):
     const {t} = useTranslation();
     const message = useErrorMessage(error);
     useAnnouncement(message);
-    const isOffline = hasErrorCode(error, 'network_unavailable', 'invalid_response', 'content_missing');
+    const isOffline = isConnectionError(error) || hasErrorCode(error, 'content_missing');
     return (
         <EmptyState
             icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}

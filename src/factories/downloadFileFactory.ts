@@ -18,10 +18,14 @@ export function getMapDirectory(map: MapManifest): string {
     return `${MAPS_DIRECTORY}/${map.version}`;
 }
 
-export function createDownloadFiles({map, media}: TourContent): DownloadFile[] {
+function listContentFiles({map, media}: TourContent): DownloadFile[] {
     const mapFiles = map?.files.map(file => ({...file, path: `${getMapDirectory(map)}/${file.path}`})) ?? [];
-    const mediaFiles = media.map(file => ({...file, path: getMediaPath(file)}));
-    return [...new Map([...mapFiles, ...mediaFiles].map(file => [file.path, file])).values()];
+    return [...mapFiles, ...media.map(file => ({...file, path: getMediaPath(file)}))];
+}
+
+/** Lists each file of `contents` once. */
+export function createDownloadFiles(...contents: TourContent[]): DownloadFile[] {
+    return [...new Map(contents.flatMap(listContentFiles).map(file => [file.path, file])).values()];
 }
 
 export function sumSizeBytes(files: ManifestFile[]): number {

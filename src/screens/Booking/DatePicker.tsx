@@ -9,8 +9,8 @@ import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {useFormatters} from '../../hooks/useLocale';
 import {cardStyle, colors, MIN_TARGET_SIZE, PRESSED_OPACITY, radii, spacing} from '../../styles/theme';
+import {listMonths, WEEKDAYS} from '../../utils/calendar';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 /** Seven columns leave no room for larger text. */
 const MAX_GRID_FONT_SCALE = 1.5;
 const MIN_INSET_FRAME_WIDTH = WEEKDAYS.length * MIN_TARGET_SIZE + 2 * spacing.md;
@@ -65,11 +65,6 @@ function WeekdayHeader(): ReactElement {
     );
 }
 
-/** Returns the first date of each month that has a bookable date. */
-function listBookableMonths(bookableDates: string[]): string[] {
-    return [...new Set(bookableDates.map(date => `${date.slice(0, 7)}-01`))];
-}
-
 interface DatePickerProps {
     availability: Availability[];
     selectedDate: string | null;
@@ -83,7 +78,7 @@ export function DatePicker({availability, selectedDate, onSelect}: DatePickerPro
     const isNarrow = useSafeAreaFrame().width < MIN_INSET_FRAME_WIDTH;
     const [selectedMonth, setSelectedMonth] = useState('');
     const bookableDates = availability.filter(({bookable}) => bookable).map(({date}) => date);
-    const months = listBookableMonths(bookableDates);
+    const months = listMonths(bookableDates);
     if (months.length === 0) {
         return <Notice tone="warning" icon="calendar-remove-outline" message={t('booking.date.noneAvailable')} />;
     }

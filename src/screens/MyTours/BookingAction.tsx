@@ -1,4 +1,4 @@
-import {canStartBooking, getBookingStatus, getLocalDate, type BookingStatus} from '@miette/domain';
+import {canStartBooking, getBookingStatus, getLocalDate} from '@miette/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,11 +28,6 @@ function StartHint({booking: {date, tour}, now}: BookingActionProps): ReactEleme
             {t(isToday ? 'myTours.detail.startsToday' : 'myTours.detail.startsOnDate', values)}
         </AppText>
     );
-}
-
-/** A cancelled booking, and one that expired without being started, have no map to open. */
-export function hasBookingAction(booking: LocalBooking, status: BookingStatus): boolean {
-    return status !== 'cancelled' && !(status === 'expired' && booking.startedAt === null);
 }
 
 /** The footer of Booking Detail. */

@@ -1,5 +1,4 @@
 import {groupBookings, type BookingSection} from '@miette/domain';
-import {useQuery} from '@tanstack/react-query';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -10,12 +9,12 @@ import {InlineQueryState, SkeletonCards} from '../../components/QueryStates';
 import {EmptyState, ErrorState} from '../../components/StateViews';
 import {SignInBanner} from '../../components/SyncStatus';
 import type {LocalBooking} from '../../entities/LocalBooking';
+import {useBookings, useBookingsLoader} from '../../hooks/useBooking';
 import {useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../hooks/useServices';
 import {useSignInAction} from '../../hooks/useSignInAction';
 import {useUser} from '../../hooks/useUser';
-import {USER_QUERY} from '../../services/queryCache';
 import {hasErrorCode} from '../../utils/AppError';
 import {BookingCard} from './BookingCard';
 import {useBookingPages} from './useBookingPages';
@@ -51,9 +50,9 @@ function SignedOutState(): ReactElement {
 function BookingList(): ReactElement {
     const {t} = useTranslation();
     const now = useNow();
-    const {adapters, bookingStore} = useServices();
-    const bookingsById = useStore(bookingStore.state, state => state.bookingsById);
-    const rows = useMemo(() => createRows(Object.values(bookingsById), now), [bookingsById, now]);
+    const {adapters} = useServices();
+    const bookings = useBookings();
+    const rows = useMemo(() => createRows(bookings, now), [bookings, now]);
     const pages = useBookingPages(rows.length);
     const isUnauthorized = hasErrorCode(pages.error, 'unauthorized');
 
@@ -105,10 +104,7 @@ function BookingList(): ReactElement {
 function StoredBookings(): ReactElement {
     const {bookingStore} = useServices();
     const isLoaded = useStore(bookingStore.state, state => state.isLoaded);
-    const loader = useQuery({
-        queryKey: [USER_QUERY, 'storedBookings'],
-        queryFn: () => bookingStore.loadBookings().then(() => null),
-    });
+    const loader = useBookingsLoader();
     if (isLoaded) {
         return <BookingList />;
     }

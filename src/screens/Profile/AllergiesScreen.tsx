@@ -1,4 +1,4 @@
-import {ALLERGENS, type Allergen} from '@miette/domain';
+import {ALLERGENS} from '@miette/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
@@ -10,13 +10,7 @@ import {Screen} from '../../components/Screen';
 import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useSettings, useSettingsUpdate} from '../../hooks/useSettings';
 import {colors} from '../../styles/theme';
-
-/** Keeps the regulation's order. */
-function toggleAllergen(allergens: Allergen[], toggled: Allergen): Allergen[] {
-    return ALLERGENS.filter(allergen =>
-        allergen === toggled ? !allergens.includes(allergen) : allergens.includes(allergen),
-    );
-}
+import {toggleAllergen} from '../../utils/toggleAllergen';
 
 export function AllergiesScreen(): ReactElement {
     const {t} = useTranslation();

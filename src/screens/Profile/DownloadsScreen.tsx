@@ -10,6 +10,7 @@ import {QueryContent} from '../../components/QueryStates';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
 import type {LocalBooking} from '../../entities/LocalBooking';
+import {useBookingsLoader} from '../../hooks/useBooking';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useDownloads} from '../../hooks/useDownloads';
 import {useFormatters, useLocale} from '../../hooks/useLocale';
@@ -58,7 +59,8 @@ function DownloadItem({booking}: {booking: LocalBooking}): ReactElement {
 export function DownloadsScreen(): ReactElement {
     const {t} = useTranslation();
     const {formatFileSize} = useFormatters();
-    const {loader, bookings, totalBytes} = useDownloads();
+    const loader = useBookingsLoader();
+    const {bookings, totalBytes} = useDownloads();
     useScreenTitle(t('profile.downloads.title'));
     return (
         <QueryContent query={loader}>

@@ -1,4 +1,3 @@
-import {ALLERGENS} from '@miette/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -37,7 +36,7 @@ export function AllergyCardScreen(): ReactElement {
         <Screen>
             <Card accessible accessibilityLanguage="fr" style={styles.card}>
                 <StaffText variant="title">{staffText.allergyIntroduction}</StaffText>
-                {ALLERGENS.filter(allergen => allergens.includes(allergen)).map(allergen => (
+                {allergens.map(allergen => (
                     <View key={allergen} style={styles.row}>
                         <Icon name="cancel" size={32} color={colors.primary} />
                         <StaffText color={colors.primary} style={styles.allergen}>

@@ -13,7 +13,7 @@ import type {LocalBooking} from '../../entities/LocalBooking';
 import {useLocale} from '../../hooks/useLocale';
 import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
-import {canWriteReview} from '../../utils/canWriteReview';
+import {canWriteReview} from '../../utils/bookingRules';
 import {ReviewForm} from './complete/ReviewForm';
 import {ProgressStats} from './complete/ProgressStats';
 

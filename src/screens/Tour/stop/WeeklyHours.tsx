@@ -15,8 +15,7 @@ import {Card} from '../../../components/Card';
 import {Section} from '../../../components/Section';
 import {useFormatters} from '../../../hooks/useLocale';
 import {colors, spacing} from '../../../styles/theme';
-
-const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+import {WEEKDAYS} from '../../../utils/calendar';
 
 interface HoursRowProps {
     label: string;
@@ -61,7 +60,7 @@ export function WeeklyHours({schedule, tour, now}: WeeklyHoursProps): ReactEleme
                     ranges={listRangesOnDate(schedule, getLocalDate(now, tour.timezone))}
                 />
                 <Divider />
-                {DAYS_FROM_MONDAY.map(day => (
+                {WEEKDAYS.map(day => (
                     <HoursRow
                         key={day}
                         label={formatWeekday(day)}
