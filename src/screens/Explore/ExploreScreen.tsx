@@ -19,6 +19,7 @@ import {
     type TourFilters,
 } from '../../utils/tourFilters';
 import {FilterChips} from './FilterChips';
+import {StartedBookings} from './StartedBookings';
 import {TourCard} from './TourCard';
 
 interface FilterBarProps {
@@ -69,25 +70,30 @@ export function ExploreScreen(): ReactElement {
         />
     );
     return (
-        <QueryContent query={query} loadingState={<SkeletonCards />}>
-            {tours => (
-                <CardList
-                    items={filterTours(tours, filters)}
-                    renderCard={tour => <TourCard tour={tour} />}
-                    initialCardCount={3}
-                    header={
-                        <>
-                            <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
-                            {!hasLargeText && (
-                                <ScreenHeading title={t('common.tagline')} subtitle={t('explore.subtitle')} />
-                            )}
-                            {tours.length > 0 && <FilterBar tours={tours} filters={filters} onChange={setFilters} />}
-                        </>
-                    }
-                    emptyState={tours.length === 0 ? noToursState : noMatchesState}
-                    onRefresh={query.refetch}
-                />
-            )}
-        </QueryContent>
+        <>
+            <StartedBookings />
+            <QueryContent query={query} loadingState={<SkeletonCards />}>
+                {tours => (
+                    <CardList
+                        items={filterTours(tours, filters)}
+                        renderCard={tour => <TourCard tour={tour} />}
+                        initialCardCount={3}
+                        header={
+                            <>
+                                <OfflineBanner hasRefreshFailed={hasQueryRefreshFailed(query)} />
+                                {!hasLargeText && (
+                                    <ScreenHeading title={t('common.tagline')} subtitle={t('explore.subtitle')} />
+                                )}
+                                {tours.length > 0 && (
+                                    <FilterBar tours={tours} filters={filters} onChange={setFilters} />
+                                )}
+                            </>
+                        }
+                        emptyState={tours.length === 0 ? noToursState : noMatchesState}
+                        onRefresh={query.refetch}
+                    />
+                )}
+            </QueryContent>
+        </>
     );
 }
