@@ -22,6 +22,8 @@ import {
 } from '../../support/renderApp';
 import {setUpTestServer} from '../../support/testServer';
 
+const FAILED_HEADING = 'The payment didn’t go through';
+
 const server = setUpTestServer();
 
 afterEach(() => server.process.setFaults({}));
@@ -30,8 +32,8 @@ const findConfirmation = () => findRole('heading', 'You’re booked!');
 
 async function openFormSignedIn() {
     const customer = await createCustomer(server);
-    await openBookingForm(customer.phone);
-    return customer;
+    const {adapters} = await openBookingForm(customer.phone);
+    return {...customer, paymentSheet: adapters.paymentSheet};
 }
 
 /** The sheet answers `paymentChoice` once, and succeeds afterwards. */
@@ -67,6 +69,56 @@ describe('Payment', () => {
         await findConfirmation();
 
         expect(await listBookingStatuses(customer)).toEqual(['confirmed']);
+    });
+
+    it('shows the failed state with a retry when the payment sheet fails', async () => {
+        const {paymentSheet} = await openFormSignedIn();
+        jest.spyOn(paymentSheet, 'presentPayment').mockResolvedValueOnce('failed');
+
+        await submitBookingForm(server.getDate());
+
+        expect(await findRole('heading', FAILED_HEADING)).toBeOnTheScreen();
+        expect(await findRole('button', 'Try again')).toBeEnabled();
+    });
+
+    it('confirms the same booking when a failed payment is retried', async () => {
+        const customer = await openFormSignedIn();
+        jest.spyOn(customer.paymentSheet, 'presentPayment').mockResolvedValueOnce('failed');
+        await submitBookingForm(server.getDate());
+
+        await pressButton('Try again');
+        await findConfirmation();
+
+        expect(await listBookingStatuses(customer)).toEqual(['confirmed']);
+    });
+
+    it('presents no second sheet on retry when the card was charged before the sheet failed', async () => {
+        const {paymentSheet} = await openFormSignedIn();
+        const chargeCard = paymentSheet.presentPayment.bind(paymentSheet);
+        jest.spyOn(paymentSheet, 'presentPayment').mockImplementation(secret =>
+            chargeCard(secret).then(() => 'failed'),
+        );
+        await submitBookingForm(server.getDate());
+        await findRole('heading', FAILED_HEADING);
+
+        await pressButton('Try again');
+        await findConfirmation();
+
+        expect(paymentSheet.presentPayment).toHaveBeenCalledTimes(1);
+    });
+
+    it('shows the refunded state, without a retry, when the payment succeeds after closesAt', async () => {
+        const {paymentSheet} = await openFormSignedIn();
+        const chargeCard = paymentSheet.presentPayment.bind(paymentSheet);
+        jest.spyOn(paymentSheet, 'presentPayment').mockImplementation(async secret => {
+            await server.advanceClockTo('18:01');
+            return chargeCard(secret);
+        });
+
+        await submitBookingForm(server.getDate());
+
+        expect(await findText('Your payment is being refunded in full to your card.')).toBeOnTheScreen();
+        expect(getVisibleScreen().queryByRole('button', {name: 'Try again'})).toBeNull();
     });
 
     it('makes one booking for a double tap on Pay', async () => {

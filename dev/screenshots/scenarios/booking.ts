@@ -64,6 +64,16 @@ export const bookingScenarios: ScenariosByName = {
         await captureScreen('booking-form-changed');
     },
 
+    'checkout-failed': async ({t, phone, customer, captureScreen}) => {
+        const {booking} = await customer.createPendingBooking();
+        await phone.runInApp(({adapters}) => {
+            adapters.paymentSheet.presentPayment = async () => 'failed';
+        });
+        await phone.openModal('Booking/Payment', {bookingId: booking.id});
+        await phone.waitForText(t('booking.payment.failed.title'));
+        await captureScreen('payment-failed');
+    },
+
     'checkout-resumed': async ({t, phone, customer, captureScreen}) => {
         const {booking} = await customer.createPendingBooking();
         const bookingPath = `/bookings/${booking.id}`;

@@ -1,3 +1,4 @@
+import {PERSISTED_QUERY} from '../../../src/services/queryCache';
 import type {ScenariosByName} from '../Scenario';
 
 export const exploreScenarios: ScenariosByName = {
@@ -12,6 +13,26 @@ export const exploreScenarios: ScenariosByName = {
         await phone.setNetworkMode('offline');
         await phone.screen.getByText(t('common.offlineBanner')).scrollIntoViewIfNeeded();
         await captureScreen('explore-offline');
+    },
+
+    'explore-started-booking': async ({t, phone, customer, captureScreen}) => {
+        await customer.createStartedBooking();
+        await phone.waitForText(t('myTours.detail.resume'));
+        await captureScreen('explore-started-booking');
+    },
+
+    'error-boundary': async ({t, phone, captureScreen}) => {
+        await phone.waitForText(t('explore.filters.anyDuration'));
+        await phone.runInApp(
+            ({adapters, services}, queryKey) => {
+                // The runner fails on a crash report, and this scenario causes one.
+                adapters.crashReporter.reportError = () => undefined;
+                services.queryClient.setQueryData(queryKey, [null]);
+            },
+            [PERSISTED_QUERY, 'tours'],
+        );
+        await phone.waitForText(t('common.errorTitle'));
+        await captureScreen('error-boundary');
     },
 
     'list-states': async ({phone, captureScreen}) => {
