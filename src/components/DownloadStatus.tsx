@@ -7,11 +7,12 @@ import {createDownloadFiles, sumSizeBytes} from '../factories/downloadFileFactor
 import {useFormatters} from '../hooks/useLocale';
 import {useServices} from '../hooks/useServices';
 import {colors, spacing} from '../styles/theme';
+import {isConnectionError} from '../utils/AppError';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
-import {ErrorNotice} from './Notice';
+import {AnnouncedNotice, ErrorNotice} from './Notice';
 import {ProgressBar} from './ProgressBar';
 
 interface StatusCardProps {
@@ -78,7 +79,11 @@ export function DownloadStatus({booking}: {booking: LocalBooking}): ReactElement
     }
     return (
         <StatusCard icon="cloud-download-outline" title={t('myTours.download.missing')} detail={contents}>
-            {activity && <ErrorNotice error={activity.error} />}
+            {!booking.content && isConnectionError(activity?.error) ? (
+                <AnnouncedNotice tone="error" message={t('common.errors.content_missing')} />
+            ) : (
+                <ErrorNotice error={activity?.error} />
+            )}
             <Button
                 variant="outline"
                 icon={activity ? 'refresh' : 'download'}

@@ -6,6 +6,10 @@ export function canWriteReview(booking: LocalBooking): boolean {
     return canReviewBooking(booking) && booking.review === null && booking.unsentReview === null;
 }
 
+export function isDownloadOffered(status: BookingStatus): boolean {
+    return status === 'confirmed' || status === 'started';
+}
+
 /** A cancelled booking, and one that expired without being started, have no map to open. */
 export function hasBookingAction(booking: LocalBooking, status: BookingStatus): boolean {
     return status !== 'cancelled' && !(status === 'expired' && booking.startedAt === null);

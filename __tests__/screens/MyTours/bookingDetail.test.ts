@@ -6,6 +6,8 @@ import {findLabel, findRole, findText, getVisibleScreen, pressButton} from '../.
 import {setUpTestServer} from '../../support/testServer';
 import {createTourWithShopHours, launchBookingDetail, queryButton, setNetworkMode} from '../../support/tourActions';
 
+const START_HINT = 'You can start once this tour has loaded.';
+
 const server = setUpTestServer();
 
 describe('Booking Detail', () => {
@@ -154,8 +156,9 @@ describe('Start', () => {
 
         await pressButton('Start');
 
-        // The addresses section shows the same message.
-        await waitFor(() => expect(getVisibleScreen().getAllByText('Connect once to load this tour')).toHaveLength(2));
+        await findText(START_HINT);
+        expect(await findText('Connect once to load this tour')).toBeOnTheScreen();
+        expect(queryButton('Try again')).toBeNull();
         expect(bookingStore.getBooking(bookingId).status).toBe('confirmed');
     });
 
@@ -165,12 +168,13 @@ describe('Start', () => {
         await launchBookingDetail(phone);
         await setNetworkMode(phone, 'offline');
         await pressButton('Start');
-        await waitFor(() => expect(getVisibleScreen().getAllByText('Connect once to load this tour')).toHaveLength(2));
+        await findText(START_HINT);
 
         removeFault();
         await setNetworkMode(phone, 'online');
 
         await findText('Ready offline');
         expect(getVisibleScreen().queryByText('Connect once to load this tour')).toBeNull();
+        expect(getVisibleScreen().queryByText(START_HINT)).toBeNull();
     });
 });

@@ -67,7 +67,7 @@ export const myToursScenarios: ScenariosByName = {
         server.stripeFake.account.attemptPayment(paymentClientSecret!, 'succeeded');
         await openBooking(context, booking.id);
         await phone.pressButton(t('myTours.detail.start'));
-        await phone.waitForText(t('common.errors.content_missing'));
+        await phone.waitForText(t('myTours.detail.downloadRequired'));
         await captureFullLength('booking-detail-not-downloaded');
         await phone.setFaults({delayMs: MS_PER_MINUTE});
         await phone.runInApp(

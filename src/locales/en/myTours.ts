@@ -50,6 +50,7 @@ export const myTours = {
         completePayment: 'Complete payment',
         startsOnDate: 'Starts on {{date}} from {{time}}, {{city}} time',
         startsToday: 'Starts today from {{time}}, {{city}} time',
+        downloadRequired: 'You can start once this tour has loaded.',
         payBefore: 'Pay before {{time}}, {{city}} time, to keep this booking.',
         cancelledUnpaid: 'This booking was not paid in time, and you were not charged.',
         cancelledRefunded: 'This booking was cancelled and refunded.',

@@ -52,6 +52,7 @@ export const myTours: typeof en.myTours = {
         completePayment: 'Finaliser le paiement',
         startsOnDate: 'Départ le {{date}} dès {{time}}, heure de {{city}}',
         startsToday: 'Départ aujourd’hui dès {{time}}, heure de {{city}}',
+        downloadRequired: 'Vous pourrez partir une fois la balade chargée.',
         payBefore: 'Payez avant {{time}}, heure de {{city}}, pour conserver cette réservation.',
         cancelledUnpaid: 'Cette réservation n’a pas été payée à temps. Rien n’a été débité.',
         cancelledRefunded: 'Cette réservation a été annulée et remboursée.',

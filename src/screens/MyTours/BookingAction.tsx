@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ErrorNotice} from '../../components/Notice';
+import {AnnouncedNotice, ErrorNotice} from '../../components/Notice';
 import type {LocalBooking} from '../../entities/LocalBooking';
 import {useFormatters} from '../../hooks/useLocale';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -30,6 +30,16 @@ function StartHint({booking: {date, tour}, now}: BookingActionProps): ReactEleme
     );
 }
 
+/** Missing content gets only a hint, because the screen already shows that error with its retry. */
+function StartError({booking, error}: {booking: LocalBooking; error: unknown}): ReactElement {
+    const {t} = useTranslation();
+    return hasErrorCode(error, 'content_missing') ? (
+        <AnnouncedNotice tone="neutral" message={booking.content ? null : t('myTours.detail.downloadRequired')} />
+    ) : (
+        <ErrorNotice error={error} />
+    );
+}
+
 /** The footer of Booking Detail. */
 export function BookingAction({booking, now}: BookingActionProps): ReactElement {
     const {t} = useTranslation();
@@ -49,10 +59,9 @@ export function BookingAction({booking, now}: BookingActionProps): ReactElement 
             );
         case 'confirmed': {
             const canStart = canStartBooking(booking, booking.tour, now);
-            const isErrorResolved = hasErrorCode(start.error, 'content_missing') && booking.content !== null;
             return (
                 <>
-                    {!isErrorResolved && <ErrorNotice error={start.error} />}
+                    <StartError booking={booking} error={start.error} />
                     {!canStart && <StartHint booking={booking} now={now} />}
                     <Button
                         label={t('myTours.detail.start')}

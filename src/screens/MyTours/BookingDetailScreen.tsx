@@ -26,7 +26,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useServices} from '../../hooks/useServices';
 import {USER_QUERY} from '../../services/queryCache';
 import {spacing} from '../../styles/theme';
-import {canWriteReview, hasBookingAction} from '../../utils/bookingRules';
+import {canWriteReview, hasBookingAction, isDownloadOffered} from '../../utils/bookingRules';
 import {BookingAction} from './BookingAction';
 import {BookingCover} from './BookingCover';
 import {BookingNotices} from './BookingNotices';
@@ -82,7 +82,7 @@ function BookingDetail({booking}: {booking: LocalBooking}): ReactElement {
             <BookingNotices booking={booking} now={now} />
             <BookingHeading booking={booking} status={status} />
             <SignInBanner />
-            {(status === 'confirmed' || status === 'started') && <DownloadStatus booking={booking} />}
+            {isDownloadOffered(status) && <DownloadStatus booking={booking} />}
             {canWriteReview(booking) && (
                 <Button
                     variant="outline"
