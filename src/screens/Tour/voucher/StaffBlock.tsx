@@ -68,6 +68,11 @@ export function StaffBlock(staffBlockProps: StaffBlockProps): ReactElement {
                     </StaffText>
                     <StaffText style={styles.portionUnit}>{staffText.getPortionUnit(booking.partySize)}</StaffText>
                 </View>
+                {booking.partySize > 1 && (
+                    <StaffText variant="overline" style={styles.centred}>
+                        {staffText.perPortion}
+                    </StaffText>
+                )}
                 <StaffText
                     style={[styles.tasting, tastingText.length > MAX_LARGE_TASTING_LENGTH && styles.longTasting]}>
                     {tastingText}
