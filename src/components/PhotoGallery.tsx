@@ -9,15 +9,20 @@ import {Photo} from './Photo';
 
 export const GALLERY_ASPECT_RATIO = 3 / 2;
 
+interface PhotoGalleryProps {
+    photos: PhotoData[];
+    aspectRatio?: number;
+}
+
 /** Full-width photos that page sideways. Their URLs are absolute. */
-export function PhotoGallery({photos}: {photos: PhotoData[]}): ReactElement {
+export function PhotoGallery({photos, aspectRatio = GALLERY_ASPECT_RATIO}: PhotoGalleryProps): ReactElement {
     const {t} = useTranslation();
     const {width} = useSafeAreaFrame();
     return (
         <ScrollView horizontal pagingEnabled showsHorizontalScrollIndicator={false} scrollEnabled={photos.length > 1}>
             {photos.map(({url, credit}, index) => (
                 <View key={index} style={{width}}>
-                    <Photo url={url} style={styles.photo} />
+                    <Photo url={url} style={{aspectRatio}} />
                     <View style={styles.captions}>
                         {photos.length > 1 && (
                             <AppText
@@ -40,7 +45,6 @@ export function PhotoGallery({photos}: {photos: PhotoData[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    photo: {aspectRatio: GALLERY_ASPECT_RATIO},
     captions: {
         position: 'absolute',
         left: spacing.sm,

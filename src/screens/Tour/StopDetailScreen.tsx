@@ -1,7 +1,7 @@
 import {findStopProgress, getStopOpeningState, listAllergens, type LocalizedText} from '@miette/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AllergyWarning} from '../../components/AllergyWarning';
 import {AppText} from '../../components/AppText';
 import {STOP_TYPE_ICONS} from '../../components/Icon';
@@ -23,6 +23,10 @@ import {TastingCard} from './stop/TastingCard';
 import {WeeklyHours} from './stop/WeeklyHours';
 import {StopGuard, type StopProps} from './TourGuard';
 
+/** In a shorter window, a full gallery and the redeem controls would hide the stop's name and opening state. */
+const MIN_REGULAR_HEIGHT = 700;
+const COMPACT_GALLERY_ASPECT_RATIO = 3;
+
 function TextSection({title, text}: {title: string; text: LocalizedText}): ReactElement {
     return (
         <Section title={title}>
@@ -38,6 +42,7 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
     const {backgroundTasks, progress, tourFiles} = useServices();
     // At a large text size, pinned redeem controls would cover most of a small screen.
     const isActionInline = useHasLargeText() && stop.type === 'food' && !findStopProgress(booking.progress, stop.id);
+    const aspectRatio = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? COMPACT_GALLERY_ASPECT_RATIO : undefined;
     const {timezone} = booking.tour;
     const photos = stop.photoUrls.map(url => ({
         url: tourFiles.resolveMediaUrl(booking, url),
@@ -51,7 +56,9 @@ function StopDetail({booking, content, stop}: StopProps): ReactElement {
 
     const action = <StopAction booking={booking} content={content} stop={stop} />;
     return (
-        <Screen header={photos.length > 0 && <PhotoGallery photos={photos} />} footer={!isActionInline && action}>
+        <Screen
+            header={photos.length > 0 && <PhotoGallery photos={photos} aspectRatio={aspectRatio} />}
+            footer={!isActionInline && action}>
             <AllergyWarning allergens={listAllergens([stop])} />
             <View style={styles.heading}>
                 <IconText icon={STOP_TYPE_ICONS[stop.type]} variant="overline" color={colors.primary}>
