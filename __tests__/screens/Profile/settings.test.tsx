@@ -91,7 +91,7 @@ describe('Allergies', () => {
         await pressTopBarButton('back');
         await selectTab('explore');
 
-        expect(await findText('Matches your allergies: Gluten')).toBeOnTheScreen();
+        expect(await findText('Allergy warning: Gluten')).toBeOnTheScreen();
     });
 
     it('clears an allergen on a second press', async () => {

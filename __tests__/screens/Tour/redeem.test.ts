@@ -30,7 +30,7 @@ describe('Redeem panel', () => {
 
         await act(() => services.settings.updateSettings({allergens: ['nuts', 'fish']}));
 
-        expect(await findRole('alert', 'Matches your allergies: Tree nuts')).toBeOnTheScreen();
+        expect(await findRole('alert', 'Allergy warning: Tree nuts')).toBeOnTheScreen();
     });
 
     it('opens the allergy card in French', async () => {

@@ -31,7 +31,7 @@ export const common = {
     errorTitle: 'That didn’t work',
     stopTypes: {food: 'Tasting', heritage: 'Heritage', quiz: 'Quiz'},
     allergens: ALLERGEN_NAMES.en,
-    allergyWarning: 'Matches your allergies: {{allergens}}',
+    allergyWarning: 'Allergy warning: {{allergens}}',
     reminder: {
         title: 'Your tour closes soon',
         body: '{{tourTitle}} closes at {{time}}, {{city}} time. Don’t miss your last tastings.',

@@ -107,8 +107,7 @@ export const tour = {
     allergyCard: {
         title: 'Allergy card',
         hint: 'Your allergies in French, to show at the counter',
-        instructions:
-            'Show this at the counter before you taste. It names your allergies and asks staff to check for them.',
+        instructions: 'Show this at the counter before you taste. It asks staff to check for: {{allergens}}.',
         edit: 'Edit my allergies',
         emptyTitle: 'No allergies chosen',
         emptyMessage: 'Choose your allergies and we’ll write them in French for the shop. They stay on this phone.',
@@ -118,7 +117,7 @@ export const tour = {
         title: 'Help',
         reference: 'Booking reference',
         message:
-            'Is a shop closed, or can’t it find your booking? Call us with this reference. Stops open in any order, so you can carry on meanwhile.',
+            'If a shop is closed or can’t find your booking, call us with this reference. Stops open in any order, so you can carry on meanwhile.',
     },
     complete: {
         title: 'Tour complete',

@@ -11,7 +11,7 @@ export const booking: typeof en.booking = {
         increase: 'Ajouter une personne',
         pricePerPerson: '{{price}} par personne',
         cheaperTier: '{{price}} par personne dès {{minParty}} participants',
-        hint: 'Une seule réservation par groupe, jusqu’à {{maxPartySize}}.',
+        hint: 'Une seule réservation par groupe, jusqu’à {{maxPartySize}}\u00a0personnes.',
     },
     date: {
         title: 'Quel jour\u00a0?',

@@ -13,7 +13,7 @@ export const common: typeof en.common = {
     retry: 'Réessayer',
     signIn: 'Se connecter',
     bookingReference: 'Réservation {{reference}}',
-    cityTime: 'heure de {{city}}',
+    cityTime: 'Heure de {{city}}',
     openingWindow: '{{openTime}}–{{closeTime}}, heure de {{city}}',
     people_one: '{{count}} personne',
     people_other: '{{count}} personnes',

@@ -109,7 +109,7 @@ export const tour: typeof en.tour = {
     allergyCard: {
         title: 'Carte d’allergies',
         hint: 'Vos allergies, à montrer au comptoir',
-        instructions: 'Montrez cette carte au comptoir avant de déguster.',
+        instructions: 'Montrez cette carte au comptoir avant de déguster. Elle signale\u00a0: {{allergens}}.',
         edit: 'Modifier mes allergies',
         emptyTitle: 'Aucune allergie indiquée',
         emptyMessage: 'Indiquez vos allergies pour les montrer en boutique. Elles restent sur ce téléphone.',

@@ -11,6 +11,7 @@ import {useNavigation, useScreenTitle} from '../../hooks/useNavigation';
 import {useSettings} from '../../hooks/useSettings';
 import {staffText} from '../../locales/staffText';
 import {colors, spacing} from '../../styles/theme';
+import {formatAllergens} from '../../utils/formatAllergens';
 import {StaffText} from './StaffText';
 import {useWakeLock} from './useWakeLock';
 
@@ -46,7 +47,9 @@ export function AllergyCardScreen(): ReactElement {
                 ))}
                 <StaffText style={styles.question}>{staffText.allergyQuestion}</StaffText>
             </Card>
-            <AppText color={colors.secondaryText}>{t('tour.allergyCard.instructions')}</AppText>
+            <AppText color={colors.secondaryText}>
+                {t('tour.allergyCard.instructions', {allergens: formatAllergens(t, allergens)})}
+            </AppText>
             <Button variant="outline" label={t('tour.allergyCard.edit')} onPress={editAllergies} />
         </Screen>
     );
