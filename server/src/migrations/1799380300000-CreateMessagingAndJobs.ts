@@ -41,7 +41,6 @@ export class CreateMessagingAndJobs1799380300000 implements MigrationInterface {
             createdAt DATETIME(3) NOT NULL,
             sentAt DATETIME(3),
             KEY outbox_emails_due (status, nextAttemptAt),
-            KEY outbox_emails_status (status, id),
             KEY outbox_emails_sent (sentAt),
             FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
         ) ${TABLE_OPTIONS}`);

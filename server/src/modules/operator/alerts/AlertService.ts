@@ -37,7 +37,8 @@ export class AlertService {
     async listFailedEmails(query: ListQuery): Promise<ListPage<FailedEmail>> {
         const page = await findListPage(this.dataSource.getRepository(OutboxEmailEntity), query, {
             where: {status: 'failed'},
-            order: {id: 'DESC'},
+            // With an order by `id` alone, MySQL sometimes scans the primary key through every newer sent e-mail.
+            order: {nextAttemptAt: 'DESC', id: 'DESC'},
         });
         return mapListPage(page, serializeCreatedAt);
     }
