@@ -29,6 +29,7 @@ export class CreateBookings1799380200000 implements MigrationInterface {
             UNIQUE KEY bookings_payment (paymentRef),
             KEY bookings_user (userId, closesAt, id),
             KEY bookings_tour (tourId, date),
+            KEY bookings_reference_by_id (id, bookingReference),
             KEY bookings_date (date, id),
             KEY bookings_attendance (date, tourId, status, partySize),
             KEY bookings_status (status, createdAt),
