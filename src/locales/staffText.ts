@@ -2,7 +2,7 @@
 export const staffText = {
     voucherTitle: 'Bon Miette · déjà réglé',
     reference: 'Réf.',
-    perPortion: 'Par portion',
+    perPortion: 'Dans chaque portion',
     getPortionUnit: (portionCount: number): string => (portionCount === 1 ? 'portion' : 'portions'),
     formatRedemption: (date: string, time: string): string => `${date} à\u00a0${time}`,
     formatAge: (ageMin: number): string => `Validé il y a ${ageMin}\u00a0min`,

@@ -52,7 +52,7 @@ describe('Voucher', () => {
             'Boulangerie Aubépine',
             4,
             'portions',
-            'Par portion',
+            'Dans chaque portion',
             'Un croissant au beurre',
             `Réf. ${booking.bookingReference}`,
             expect.stringMatching(/^\w+ \d+(er)? (juin|juillet) 2027 à\s10:30$/),
