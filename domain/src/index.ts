@@ -1,5 +1,6 @@
 export * from './allergenNames';
 export * from './brandColors';
+export * from './formatting';
 export * from './rules/allergens';
 export * from './rules/availability';
 export * from './rules/bookingList';

@@ -1,8 +1,6 @@
-import type {Locale} from '@miette/domain';
+import {formatLongDate, formatPrice, LANGUAGE_TAGS, type Locale} from '@miette/domain';
 import {OPERATOR_TIMEZONE} from '@miette/domain/operator';
 import {upperFirst} from 'es-toolkit';
-
-const LANGUAGE_TAGS: Record<Locale, string> = {en: 'en-GB', fr: 'fr-FR'};
 
 export interface Formatters {
     formatPrice: (amountCents: number) => string;
@@ -19,15 +17,14 @@ export interface Formatters {
 export function createFormatters(locale: Locale): Formatters {
     const tag = LANGUAGE_TAGS[locale];
     return {
-        formatPrice: amountCents => (amountCents / 100).toLocaleString(tag, {style: 'currency', currency: 'EUR'}),
+        formatPrice: amountCents => formatPrice(amountCents, locale),
         formatAmount: amountCents =>
             (amountCents / 100).toLocaleString(tag, {minimumFractionDigits: 2, useGrouping: false}),
         formatDecimal: value => value.toLocaleString(tag, {minimumFractionDigits: 1, maximumFractionDigits: 1}),
         // A date-only string parses as midnight UTC, so formatting in UTC shows the same day in every time zone.
         formatDate: (date, options = {weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'}) =>
             new Date(date).toLocaleDateString(tag, {...options, timeZone: 'UTC'}),
-        formatLongDate: date =>
-            upperFirst(new Date(date).toLocaleDateString(tag, {dateStyle: 'full', timeZone: 'UTC'})),
+        formatLongDate: date => upperFirst(formatLongDate(date, locale)),
         formatTimestamp: timestamp =>
             new Date(timestamp).toLocaleString(tag, {
                 dateStyle: 'medium',

@@ -1,6 +1,5 @@
-import {ALLERGEN_NAMES, type Allergen, type Locale} from '@miette/domain';
+import {ALLERGEN_NAMES, formatLongDate, formatPrice, type Allergen, type Locale} from '@miette/domain';
 import type {BookingRecord, StopRecord, TourRecord} from '../../entities';
-import {formatAmount, formatLongDate} from './formatting';
 import type {EmailContent, EmailDetail} from './renderEmail';
 
 export interface BookedTour {
@@ -83,7 +82,7 @@ export function createConfirmationEmail(locale: Locale, bookedTour: BookedTour, 
         ...describeBooking(locale, bookedTour, [
             {label: labels.hours, value: `${tour.openTime}–${tour.closeTime} (${timezoneNames[locale]})`},
             {label: labels.startingPoint, value: `${firstStop.name[locale]}, ${firstStop.address}`},
-            {label: labels.amountPaid, value: formatAmount(booking.totalCents, locale)},
+            {label: labels.amountPaid, value: formatPrice(booking.totalCents, locale)},
         ]),
     };
 }
@@ -144,7 +143,7 @@ export function createRefundEmail(
             notes: ['La somme est recréditée sur la carte utilisée, en général sous 5 à 10 jours ouvrés.'],
         },
     };
-    const refundDetail = {label: LABELS[locale].refund, value: formatAmount(amountCents, locale)};
+    const refundDetail = {label: LABELS[locale].refund, value: formatPrice(amountCents, locale)};
     return {
         ...translations[locale],
         paragraphs: [REFUND_EXPLANATIONS[locale][kind]],

@@ -1,4 +1,10 @@
-import {calculateClosesAt, isBookingClosed, listUnacknowledgedAllergens, type Locale} from '@miette/domain';
+import {
+    calculateClosesAt,
+    formatLongDate,
+    isBookingClosed,
+    listUnacknowledgedAllergens,
+    type Locale,
+} from '@miette/domain';
 import type {DataSource} from 'typeorm';
 import {v7 as createUuid} from 'uuid';
 import {ApiError} from '../../../ApiError';
@@ -7,7 +13,6 @@ import {runTransaction} from '../../../database/queries';
 import {BookingChangeEntity, BookingEntity, TourEntity, type BookingRecord} from '../../../entities';
 import {lockBooking} from '../../bookings/bookingQueries';
 import {createAllergenEmail, describeBooking, type BookedTour} from '../../email/bookingEmails';
-import {formatLongDate} from '../../email/formatting';
 import type {Outbox} from '../../email/Outbox';
 import type {EmailContent} from '../../email/renderEmail';
 import {isDateAvailable} from '../../tours/availability';

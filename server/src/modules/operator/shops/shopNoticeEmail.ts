@@ -1,6 +1,6 @@
+import {formatLongDate} from '@miette/domain';
 import {difference, groupBy, sumBy, uniq} from 'es-toolkit';
 import type {ShopNoticeEntry} from '../../../entities';
-import {formatLongDate} from '../../email/formatting';
 import type {EmailContent} from '../../email/renderEmail';
 
 export interface ShopNotice {
