@@ -22,7 +22,7 @@ describe('downloading', () => {
         const app = await launchServices(phone);
         await app.adapters.paymentSheet.presentPayment(paymentClientSecret);
 
-        await app.payments.checkPayment(bookingId);
+        await app.bookings.fetchBooking(bookingId);
         await app.backgroundTasks.waitUntilIdle();
 
         expect(app.bookingStore.getBooking(bookingId).fileState).toBe('verified');

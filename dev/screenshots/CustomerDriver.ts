@@ -79,7 +79,7 @@ export class CustomerDriver {
         const {booking, paymentClientSecret} = await this.createPendingBooking(options);
         this.server.stripeFake.account.attemptPayment(paymentClientSecret!, 'succeeded');
         const stops = await this.phone.runInApp(async ({services}, bookingId) => {
-            await services.payments.checkPayment(bookingId);
+            await services.bookings.fetchBooking(bookingId);
             return (await services.api.getContent(bookingId)).stops;
         }, booking.id);
         await this.phone.waitForBackgroundTasks();

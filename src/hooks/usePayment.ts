@@ -51,7 +51,7 @@ function isRejection(error: unknown): boolean {
 /** Creates or resumes the booking, shows the payment sheet at once, and polls until the server confirms. */
 export function usePayment(params: ScreenParams['Booking/Payment']): Payment {
     const services = useServices();
-    const {adapters, payments, queryClient, signInPrompt} = services;
+    const {adapters, bookings, payments, queryClient, signInPrompt} = services;
     const [bookingId, setBookingId] = useState('bookingId' in params ? params.bookingId : '');
     const booking = useBooking(bookingId);
 
@@ -68,11 +68,12 @@ export function usePayment(params: ScreenParams['Booking/Payment']): Payment {
 
     // A refresh in the background can find the payment first. The screen is not replaced beneath an open sheet.
     const isConfirming = sheet.data === 'succeeded' || (!sheet.isPending && Boolean(booking?.paidAt));
+    // Reading a pending booking makes the server check its payment.
     const confirmation = useQuery({
         queryKey: [USER_QUERY, 'payment', bookingId],
         queryFn:
             isConfirming && booking?.status !== 'cancelled'
-                ? () => payments.checkPayment(bookingId).then(canAccessContent)
+                ? () => bookings.fetchBooking(bookingId).then(canAccessContent)
                 : skipToken,
         // With data, the query keeps its last error during the next poll.
         initialData: false,

@@ -94,7 +94,7 @@ export function createServices(adapters: Adapters): Services {
         i18n,
         location: new LocationService(adapters.appLifecycle, adapters.locationProvider),
         narration: new NarrationService(adapters.audioPlayer),
-        payments: new PaymentService(api, backgroundTasks, bookings, bookingStore, downloads),
+        payments: new PaymentService(api, bookingStore),
         progress: new ProgressService(backgroundTasks, bookingStore, clock, downloads, reminders, sync),
         queryClient: createQueryClient(),
         reminders,
